@@ -1,0 +1,8 @@
+import { DEFAULT_SETTINGS, type Settings } from '@/core/settings';
+import type { Sql } from '@/db/sql';
+
+export async function loadSettings(sql: Sql): Promise<Settings> {
+  const rows = await sql.rows<{ name: string; value: string }>('SELECT * FROM settings');
+  const stored = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
+  return { ...DEFAULT_SETTINGS, ...stored };
+}
