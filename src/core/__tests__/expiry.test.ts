@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DateTime } from 'luxon';
 
 import { DATE_FORMATS, findPrintedDates, readPrintedDate, readTypedDate } from '../expiry';
