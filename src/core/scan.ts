@@ -52,27 +52,37 @@ export interface ScanImage {
 
 export interface MetadataItem extends MetadataEntry {
   id: string;
-  confirmed: boolean;
+  standing: 'read' | 'doubted' | 'confirmed';
 }
 
-export type Doubt = DoubtReason | 'goneFromReading' | 'ambiguousDate' | 'notADate';
+/** The unit is reviewed with its quantity, so that two readings never blend into a third size. */
+export type ReviewField = Exclude<ScanField, 'unit'>;
+
+export type Doubt = DoubtReason | 'goneFromReading' | 'unresolvedDate' | 'partialSize';
+
+/** A value that one tap puts in a field. */
+export interface Choice {
+  values: Partial<ScanValues>;
+  place?: Place;
+}
 
 /** What is known about a field besides its value. */
 export interface FieldNote {
   /** Typed, cleared, accepted or saved by the user, so that no reading replaces it. */
   confirmed?: boolean;
+  typed?: boolean;
   doubt?: Doubt;
-  alternatives?: string[];
+  alternatives?: Choice[];
   place?: Place;
   barcodeAgrees?: boolean;
   /** What a later reading says in place of the confirmed value. */
-  suggestion?: string;
+  suggestion?: Choice;
 }
 
 export interface ReviewState {
   /** The reading that the raw text came from. */
   readingId?: string;
-  notes?: Partial<Record<ScanField, FieldNote>>;
+  notes?: Partial<Record<ReviewField, FieldNote>>;
   /** Items that the user removed or rewrote, which a new reading must not bring back. */
   dismissedMetadata?: MetadataEntry[];
 }

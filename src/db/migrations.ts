@@ -45,7 +45,7 @@ export const MIGRATIONS = [
     kind TEXT NOT NULL,
     label TEXT NOT NULL,
     value TEXT NOT NULL,
-    confirmed INTEGER NOT NULL
+    standing TEXT NOT NULL
   );
   CREATE INDEX metadata_items_by_scan ON metadata_items (scanId, position);
 

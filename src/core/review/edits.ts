@@ -1,0 +1,39 @@
+import type { Place } from '../contract';
+import type { Choice, FieldNote, ReviewField, ScanField } from '../scan';
+import { reviewFieldOf } from './fields';
+import { printedValues, unresolvedDateNote } from './printedValues';
+import type { Worksheet } from './worksheet';
+
+function confirm(sheet: Worksheet, field: ReviewField, note: FieldNote): Worksheet {
+  const place = note.place ?? sheet.notes[field].place;
+  return { ...sheet, notes: { ...sheet.notes, [field]: { ...note, place, confirmed: true } } };
+}
+
+export function typeEntry(sheet: Worksheet, box: ScanField, text: string): Worksheet {
+  const entries = { ...sheet.entries, [box]: text };
+  return confirm({ ...sheet, entries }, reviewFieldOf(box), { typed: true });
+}
+
+/** Keeps the value as it stands, and drops its marker or suggestion. */
+export function acceptField(sheet: Worksheet, field: ReviewField): Worksheet {
+  const { typed, barcodeAgrees } = sheet.notes[field];
+  return confirm(sheet, field, { typed, barcodeAgrees });
+}
+
+export function choose(sheet: Worksheet, field: ReviewField, { values, place }: Choice): Worksheet {
+  const otherEntries = Object.entries(sheet.entries).filter(([box]) => !(box in values));
+  return confirm(
+    { ...sheet, values: { ...sheet.values, ...values }, entries: Object.fromEntries(otherEntries) },
+    field,
+    { place, ...unresolvedDateNote(values) },
+  );
+}
+
+/** Fills a field from a piece of the raw text. Print that has two meanings still asks. */
+export function takePrint(sheet: Worksheet, field: ReviewField, text: string, place?: Place) {
+  const [likely, ...alternatives] = printedValues(field, text).map((values) => ({ values, place }));
+  if (!likely) return sheet;
+  const filled = choose(sheet, field, likely);
+  if (alternatives.length === 0) return filled;
+  return confirm(filled, field, { doubt: 'severalCandidates', alternatives });
+}

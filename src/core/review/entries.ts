@@ -1,0 +1,100 @@
+import { formatDay } from '../dateDisplay';
+import { readPrintedDate, readTypedDate, type DateFormat } from '../expiry';
+import { readTypedNumber, standardUnit } from '../quantity';
+import {
+  SCAN_FIELDS,
+  type Choice,
+  type ReviewField,
+  type ScanField,
+  type ScanValues,
+} from '../scan';
+import { reviewFieldOf } from './fields';
+import { dateChoices } from './printedValues';
+import type { Worksheet } from './worksheet';
+
+/** Why a field cannot be saved as it stands. */
+export interface Problem {
+  kind:
+    | 'needsNameOrCatalog'
+    | 'notADate'
+    | 'impossibleDate'
+    | 'ambiguousDate'
+    | 'notPositive'
+    | 'ambiguousNumber';
+  choices?: Choice[];
+}
+
+export interface CheckedEntries {
+  values: ScanValues;
+  problems: Partial<Record<ReviewField, Problem>>;
+}
+
+type Outcome = Partial<ScanValues> | Problem;
+
+const NUMBER_THEN_UNIT = /^(.*\d)\s*(\p{L}[\p{L} .]*)$/u;
+
+function couldMean(printed: string, date: string): boolean {
+  const reading = readPrintedDate(printed);
+  if (reading.kind === 'ambiguous') return reading.dates.includes(date);
+  return reading.kind === 'date' && reading.date === date;
+}
+
+function dateEntry(text: string, printed: string | null, format: DateFormat): Outcome {
+  if (!text) return { expirationDate: null, expirationRaw: null };
+  const reading = readTypedDate(text, format);
+  if (reading.kind === 'none') return { kind: 'notADate' };
+  if (reading.kind === 'invalid') return { kind: 'impossibleDate' };
+  if (reading.kind === 'ambiguous') {
+    return { kind: 'ambiguousDate', choices: dateChoices(reading.dates, text) };
+  }
+  const expirationRaw = printed && couldMean(printed, reading.date) ? printed : text;
+  return { expirationDate: reading.date, expirationRaw };
+}
+
+/** People also type or paste the unit into the quantity's box. */
+function quantityEntry(text: string): Outcome {
+  if (!text) return { quantity: null };
+  const [, digits = text, unit] = NUMBER_THEN_UNIT.exec(text) ?? [];
+  const sized = (quantity: number) => ({ quantity, ...(unit && { unit: standardUnit(unit) }) });
+  const reading = readTypedNumber(digits);
+  if (reading.kind === 'invalid') return { kind: 'notPositive' };
+  if (reading.kind === 'number') return sized(reading.value);
+  const choices = reading.values.map((quantity) => ({ values: sized(quantity) }));
+  return { kind: 'ambiguousNumber', choices };
+}
+
+function readEntry(box: ScanField, text: string, sheet: Worksheet, format: DateFormat): Outcome {
+  if (box === 'expirationDate') return dateEntry(text, sheet.values.expirationRaw, format);
+  if (box === 'quantity') return quantityEntry(text);
+  return { [box]: (box === 'unit' ? standardUnit(text) : text) || null };
+}
+
+/** The values that the form stands for, and what stops them from being saved. */
+export function checkEntries(sheet: Worksheet, format: DateFormat): CheckedEntries {
+  const values = { ...sheet.values };
+  const problems: CheckedEntries['problems'] = {};
+
+  for (const box of SCAN_FIELDS) {
+    const text = sheet.entries[box];
+    if (text === undefined) continue;
+    const outcome = readEntry(box, text.trim(), sheet, format);
+    if ('kind' in outcome) problems[reviewFieldOf(box)] = outcome;
+    Object.assign(values, 'kind' in outcome ? { [box]: null } : outcome);
+  }
+
+  if (!values.reagentName && !values.catalogNumber) {
+    problems.reagentName = { kind: 'needsNameOrCatalog' };
+  }
+  if (values.quantity !== null && !(values.quantity > 0)) {
+    problems.quantity = { kind: 'notPositive' };
+  }
+  return { values, problems };
+}
+
+/** What a box shows. */
+export function entryText(sheet: Worksheet, box: ScanField, format: DateFormat): string {
+  const value = String(sheet.values[box] ?? '');
+  return (
+    sheet.entries[box] ?? (box === 'expirationDate' && value ? formatDay(value, format) : value)
+  );
+}

@@ -1,0 +1,37 @@
+import { fieldValue, REVIEW_FIELDS } from './fields';
+import type { KeptReading } from './history';
+import { mergeMetadata } from './metadata';
+import { noteRead, valuesRead } from './readField';
+import type { Worksheet } from './worksheet';
+
+/** Replaces what is unconfirmed. It never overwrites the user's work, and never blanks a value. */
+function mergeReading(sheet: Worksheet, { id, reply }: KeptReading): Worksheet {
+  const values = { ...sheet.values };
+  const notes = { ...sheet.notes };
+
+  for (const field of REVIEW_FIELDS) {
+    const read = valuesRead(reply, field);
+    const note = noteRead(reply, field);
+    const found = fieldValue(field, read) !== null;
+
+    if (notes[field].confirmed) {
+      const suggestion = found ? { values: read, place: note.place } : undefined;
+      notes[field] = { ...notes[field], suggestion };
+    } else if (found || fieldValue(field, values) === null) {
+      Object.assign(values, read);
+      notes[field] = note;
+    } else {
+      notes[field] = { ...notes[field], doubt: notes[field].doubt ?? 'goneFromReading' };
+    }
+  }
+
+  const { rawText, modelVersion } = reply;
+  const metadata = mergeMetadata(sheet, reply.metadata);
+  return { ...sheet, values, notes, metadata, readingId: id, rawText, modelVersion };
+}
+
+/** Merges, oldest first, the readings that came after the worksheet's own. */
+export function withLaterReadings(sheet: Worksheet, readings: KeptReading[]): Worksheet {
+  const own = readings.findIndex(({ id }) => id === sheet.readingId);
+  return readings.slice(own + 1).reduce(mergeReading, sheet);
+}
