@@ -1,0 +1,15 @@
+import type { ColumnKey } from '@/core/columns';
+
+import { fieldNames } from './common';
+
+export const columnTitles: Record<ColumnKey, string> = {
+  ...fieldNames,
+  expirationRaw: 'Expiry as printed',
+  status: 'Status',
+  uncertainFields: 'Fields to check',
+  createdAt: 'Scanned',
+  updatedAt: 'Updated',
+  mode: 'Mode',
+  modelVersion: 'Model version',
+  id: 'Scan ID',
+};
