@@ -57,8 +57,10 @@ const jsonObject = z.string().transform((text, context) => {
   }
 });
 
+const headerValue = z.string('is required').regex(/^[ -~]+$/, 'must be ASCII text on one line');
+
 const settingsSchema = z.object({
-  RELAY_TOKEN: z.string('is required: it is the secret that the app sends with each request'),
+  RELAY_TOKEN: headerValue,
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65535).default(8787),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
@@ -67,10 +69,7 @@ const settingsSchema = z.object({
   TLS_PROXY: subnets.default([]),
   VISION_BASE_URL: providerAddress.optional(),
   VISION_MODEL: z.string().optional(),
-  VISION_API_KEY: z
-    .string()
-    .regex(/^[!-~]+$/, 'must be ASCII with no spaces')
-    .optional(),
+  VISION_API_KEY: headerValue.optional(),
   VISION_OPT_OUT: jsonObject.default({ store: false }),
 });
 type Settings = z.infer<typeof settingsSchema>;
