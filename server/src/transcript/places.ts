@@ -1,6 +1,6 @@
 import type { Place, PlacedLine, Point, Span } from '@/core/contract';
 
-import type { Corners, Glyph, TextLine } from '../recognition/types';
+import type { Corners, Glyph, PhotoText, TextLine } from '../recognition/types';
 import { angleOf, turned } from './geometry';
 import { bestBy, sum } from './statistics';
 import type { Transcript, WholeLine } from './types';
@@ -50,6 +50,13 @@ function cornersOf({ line, glyphs }: Sighting): Corners {
   return [corner(left, top), corner(right, top), corner(right, bottom), corner(left, bottom)];
 }
 
+export function placeOn({ width, height }: PhotoText, image: number, [a, b, c, d]: Corners): Place {
+  const share = (pixels: number, side: number) =>
+    Number(Math.min(Math.max(pixels / side, 0), 1).toFixed(4));
+  const onPhoto = ([x, y]: Point): Point => [share(x, width), share(y, height)];
+  return { image, corners: [onPhoto(a), onPhoto(b), onPhoto(c), onPhoto(d)] };
+}
+
 /** Where a span of `whole.text` is, on the photo that shows it best. */
 export function placeOf(
   { photos }: Transcript,
@@ -62,12 +69,7 @@ export function placeOf(
     ({ text, glyphs }) => sum(glyphs.map((glyph) => glyph.confidence)) * (text === wanted ? 2 : 1),
   );
   const photo = best && photos[best.image];
-  if (!photo) return undefined;
-  const share = (pixels: number, side: number) =>
-    Number(Math.min(Math.max(pixels / side, 0), 1).toFixed(4));
-  const onPhoto = ([x, y]: Point): Point => [share(x, photo.width), share(y, photo.height)];
-  const [a, b, c, d] = cornersOf(best);
-  return { image: best.image, corners: [onPhoto(a), onPhoto(b), onPhoto(c), onPhoto(d)] };
+  return photo && placeOn(photo, best.image, cornersOf(best));
 }
 
 /** Where a span of `whole.text` is in the raw text. */
