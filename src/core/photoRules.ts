@@ -15,3 +15,12 @@ export function photoShortfall(mode: ScanMode, count: number): number {
   const { min, max } = PHOTO_COUNTS[mode];
   return Math.min(Math.max(count, min), max) - count;
 }
+
+export interface ImageFiles {
+  localUri: string;
+  thumbnailUri: string;
+}
+
+export function filesOfImage({ localUri, thumbnailUri }: ImageFiles): string[] {
+  return [localUri, thumbnailUri];
+}
