@@ -40,3 +40,7 @@ export async function findLastExportTime(sql: Sql): Promise<string | null> {
   );
   return latest?.createdAt ?? null;
 }
+
+export async function deleteExportJob(sql: Sql, id: string) {
+  await sql.run('DELETE FROM export_jobs WHERE id = ?', [id]);
+}
