@@ -1,7 +1,8 @@
-import { isLetterOrDigit, overlapOf, type Overlap, type Pair } from './overlap';
+import { disagreeClearly } from './disagreement';
+import { hasDigit, isPrinted, overlapOf, type Overlap } from './overlap';
 import { ALONG_SLACK, ROW_SLACK } from './placement';
 import { mean } from './statistics';
-import { edgeTrust, elect, type Slot, type Strand } from './strand';
+import { elect, type Strand } from './strand';
 
 /** Two strands that are the same printed line. */
 export interface Link {
@@ -11,7 +12,6 @@ export interface Link {
   strength: number;
 }
 
-const WELL_READ = 0.9;
 const MIN_AGREEMENT = 0.5;
 /** The same text in another place is a repeat only if it is nearly exact, and whole or long. */
 const REPEAT_AGREEMENT = 0.85;
@@ -20,36 +20,14 @@ const REPEAT_LENGTH = 10;
 const SLACK_PER_MATCH = 0.05;
 
 const pairsOf = ({ before, shared, after }: Overlap) => [...before, ...shared, ...after];
-const isWellRead = (slot?: Slot) =>
-  !!slot && isLetterOrDigit(slot) && !slot.isOutvoted && slot.confidence >= WELL_READ;
-const hasDigit = (pair: Pair = [undefined, undefined]) =>
-  pair.some((slot) => /\d/.test(slot?.char ?? ''));
-
-/** Two views that clearly read different things show two values, which are never made one. */
-function differClearly({ before, shared, after }: Overlap): boolean {
-  return shared.some(([a, b], at) => {
-    const toCut = Math.min(
-      before.length ? at : Infinity,
-      after.length ? shared.length - 1 - at : Infinity,
-    );
-    if (a?.shape === b?.shape || edgeTrust(toCut) < 1) return false;
-    if (a && b) return isWellRead(a) && isWellRead(b);
-    const around = [shared[at - 1], shared[at + 1]];
-    return (
-      hasDigit([a, b]) && isWellRead(a ?? b) && around.every((pair) => pair?.every(isWellRead))
-    );
-  });
-}
 
 export function linkBetween(a: Strand, b: Strand): Link | undefined {
   const overlap = overlapOf(a.slots, b.slots);
   const { score, before, shared, after } = overlap;
-  const printed = shared.filter((pair) =>
-    pair.some((slot) => slot?.char.trim() && !slot.isOutvoted),
-  );
+  const printed = shared.filter((pair) => pair.some(isPrinted));
   const matches = printed.flatMap(([x, y]) => (x && x.shape === y?.shape ? [{ x, y }] : []));
   const agreement = matches.length / printed.length;
-  if (score <= 0 || agreement < MIN_AGREEMENT || differClearly(overlap)) return undefined;
+  if (score <= 0 || agreement < MIN_AGREEMENT || disagreeClearly(overlap)) return undefined;
 
   // What one photo shows twice is printed twice.
   const seenTwice = matches.filter(({ x, y }) =>

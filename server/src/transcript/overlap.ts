@@ -17,7 +17,10 @@ const GAP_COST = 1.2;
 const SPACE_WORTH = 0.2;
 const MARK_WORTH = 0.5;
 
+export const isPrinted = (slot?: Slot): slot is Slot =>
+  !!slot && slot.char !== ' ' && !slot.isOutvoted;
 export const isLetterOrDigit = (slot?: Slot) => /[\p{L}\p{N}]/u.test(slot?.char ?? '');
+export const hasDigit = (pair: Pair) => pair.some((slot) => /\d/.test(slot?.char ?? ''));
 
 /** Either end of a strand may be a bottle's edge, so a difference there costs little. */
 function weigh(slots: Slot[]) {
@@ -56,8 +59,8 @@ export function overlapOf(a: Slot[], b: Slot[]): Overlap {
       const paired =
         diagonal.score +
         (x.slot.shape === y.slot.shape ? 1 : -MISMATCH_COST * trust) * Math.max(x.worth, y.worth);
-      const onlyX = above.score - GAP_COST * x.worth * x.trust;
-      const onlyY = left.score - GAP_COST * y.worth * y.trust;
+      const onlyX = above.score - GAP_COST * x.worth * x.slot.confidence;
+      const onlyY = left.score - GAP_COST * y.worth * y.slot.confidence;
       const score = Math.max(paired, onlyX, onlyY);
       const previous = score === paired ? diagonal : score === onlyX ? above : left;
       const pair: Pair = [

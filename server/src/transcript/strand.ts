@@ -36,15 +36,18 @@ export interface Strand {
 }
 
 /** So many characters before the edge of a bottle are squeezed, and often misread. */
-const EDGE_GLYPHS = 3;
-/** Readers miss characters more often than they invent them. */
-const ABSENCE_WEIGHT = 0.6;
+export const EDGE_GLYPHS = 3;
+/** Away from an edge, readers miss characters more often than they invent them. */
+const ABSENCE_WEIGHT = 0.4;
 
 /** From 1 down towards 0 as a character nears the place where its line is cut off. */
 export const edgeTrust = (distance: number) => Math.min(1, (distance + 1) / (EDGE_GLYPHS + 1));
 
 const shapeOf = (text: string) =>
-  plainPrint(text).replace(/o/g, '0').replace(/[il|]/g, '1').replace(/μ/g, 'u');
+  plainPrint(text)
+    .replace(/o/g, '0')
+    .replace(/[il|/]/g, '1')
+    .replace(/μ/g, 'u');
 
 export function strandOf({ line, box, offsets }: FlatLine, image: number): Strand {
   const shapes = shapeOf(line.text);
@@ -72,8 +75,13 @@ export function elect(ballots: Pick<Slot, 'votes' | 'offset'>[], box: Box): Stra
       own.includes(0) ? Infinity : vote.index,
       own.includes(ballots.length - 1) ? Infinity : own.length - 1 - vote.index,
     );
-    const weight = vote.glyph.confidence ** 2 * vote.breadth * edgeTrust(toCut);
-    return { ...vote, weight, nextAt: own[vote.index + 1] ?? vote.at };
+    const weight = vote.glyph.confidence ** 3 * vote.breadth * edgeTrust(toCut);
+    return {
+      ...vote,
+      weight,
+      isAtEdge: toCut < EDGE_GLYPHS,
+      nextAt: own[vote.index + 1] ?? vote.at,
+    };
   });
   const weightOf = (votes: typeof weighed) => sum(votes.map(({ weight }) => weight));
 
@@ -86,13 +94,14 @@ export function elect(ballots: Pick<Slot, 'votes' | 'offset'>[], box: Box): Stra
         (read) => weightOf(backers(read)),
       ) ?? '';
     const skipping = weighed.filter((vote) => vote.at < at && vote.nextAt > at);
+    const absence = weightOf(skipping) * (here.every((vote) => vote.isAtEdge) ? 1 : ABSENCE_WEIGHT);
     return {
       votes,
       offset,
       char,
       shape: shapeOf(char),
       confidence: Math.max(...backers(char).map(({ glyph }) => glyph.confidence)),
-      isOutvoted: ABSENCE_WEIGHT * weightOf(skipping) > weightOf(here),
+      isOutvoted: absence > weightOf(here),
     };
   });
   // A space that an outvoted character leaves stranded goes with it.
