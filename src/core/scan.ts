@@ -70,7 +70,6 @@ export interface Choice {
 export interface FieldNote {
   /** Typed, cleared, accepted or saved by the user, so that no reading replaces it. */
   confirmed?: boolean;
-  typed?: boolean;
   doubt?: Doubt;
   alternatives?: Choice[];
   place?: Place;

@@ -11,13 +11,12 @@ function confirm(sheet: Worksheet, field: ReviewField, note: FieldNote): Workshe
 
 export function typeEntry(sheet: Worksheet, box: ScanField, text: string): Worksheet {
   const entries = { ...sheet.entries, [box]: text };
-  return confirm({ ...sheet, entries }, reviewFieldOf(box), { typed: true });
+  return confirm({ ...sheet, entries }, reviewFieldOf(box), {});
 }
 
 /** Keeps the value as it stands, and drops its marker or suggestion. */
 export function acceptField(sheet: Worksheet, field: ReviewField): Worksheet {
-  const { typed, barcodeAgrees } = sheet.notes[field];
-  return confirm(sheet, field, { typed, barcodeAgrees });
+  return confirm(sheet, field, { barcodeAgrees: sheet.notes[field].barcodeAgrees });
 }
 
 export function choose(sheet: Worksheet, field: ReviewField, { values, place }: Choice): Worksheet {

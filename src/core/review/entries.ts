@@ -1,4 +1,3 @@
-import { formatDay } from '../dateDisplay';
 import { readPrintedDate, readTypedDate, type DateFormat } from '../expiry';
 import { readTypedNumber, standardUnit } from '../quantity';
 import {
@@ -52,12 +51,12 @@ function dateEntry(text: string, printed: string | null, format: DateFormat): Ou
 }
 
 /** People also type or paste the unit into the quantity's box. */
-function quantityEntry(text: string): Outcome {
+function quantityEntry(text: string, unitTyped: boolean): Outcome {
   if (!text) return { quantity: null };
   const [, digits = text, unit] = NUMBER_THEN_UNIT.exec(text) ?? [];
   const sized = (quantity: number) => ({ quantity, ...(unit && { unit: standardUnit(unit) }) });
   const reading = readTypedNumber(digits);
-  if (reading.kind === 'invalid') return { kind: 'notPositive' };
+  if (reading.kind === 'invalid' || (unit && unitTyped)) return { kind: 'notPositive' };
   if (reading.kind === 'number') return sized(reading.value);
   const choices = reading.values.map((quantity) => ({ values: sized(quantity) }));
   return { kind: 'ambiguousNumber', choices };
@@ -65,7 +64,7 @@ function quantityEntry(text: string): Outcome {
 
 function readEntry(box: ScanField, text: string, sheet: Worksheet, format: DateFormat): Outcome {
   if (box === 'expirationDate') return dateEntry(text, sheet.values.expirationRaw, format);
-  if (box === 'quantity') return quantityEntry(text);
+  if (box === 'quantity') return quantityEntry(text, 'unit' in sheet.entries);
   return { [box]: (box === 'unit' ? standardUnit(text) : text) || null };
 }
 
@@ -89,12 +88,4 @@ export function checkEntries(sheet: Worksheet, format: DateFormat): CheckedEntri
     problems.quantity = { kind: 'notPositive' };
   }
   return { values, problems };
-}
-
-/** What a box shows. */
-export function entryText(sheet: Worksheet, box: ScanField, format: DateFormat): string {
-  const value = String(sheet.values[box] ?? '');
-  return (
-    sheet.entries[box] ?? (box === 'expirationDate' && value ? formatDay(value, format) : value)
-  );
 }

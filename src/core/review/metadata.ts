@@ -13,20 +13,22 @@ function holdsLabel(entries: MetadataEntry[], { label }: MetadataEntry): boolean
   return entries.some((entry) => entry.label.toLowerCase() === label.toLowerCase());
 }
 
-/** Adds, rewrites or accepts the item at `index`; null removes it. */
+/** Puts `entry` in the place of `old`. With no `old` it adds, and with no `entry` it removes. */
 export function putMetadata(
   sheet: Worksheet,
-  index: number,
+  old: MetadataEntry | undefined,
   entry: MetadataEntry | null,
 ): Worksheet {
-  const old = sheet.metadata[index];
-  const put: WorksheetItem[] = entry ? [{ ...old, ...entry, standing: 'confirmed' }] : [];
+  const metadata = [...sheet.metadata];
+  // Looked up by content, since a reading may have arrived while the item was being edited.
+  const found = metadata.findIndex((item) => old && entryKey(item) === entryKey(old));
+  const index = found < 0 ? metadata.length : found;
+  const put: WorksheetItem[] = entry
+    ? [{ ...metadata[index], ...entry, standing: 'confirmed' }]
+    : [];
+  metadata.splice(index, 1, ...put);
   const dismissed = old && !holdsEntry(put, old) ? [entryOf(old)] : [];
-  return {
-    ...sheet,
-    metadata: [...sheet.metadata.slice(0, index), ...put, ...sheet.metadata.slice(index + 1)],
-    dismissedMetadata: [...sheet.dismissedMetadata, ...dismissed],
-  };
+  return { ...sheet, metadata, dismissedMetadata: [...sheet.dismissedMetadata, ...dismissed] };
 }
 
 /** The items after a new reading, by the same rules as the fields. */

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { Text, type TextProps } from 'react-native-paper';
 
-import { useColors } from '@/ui/theme';
+import { typeface, useColors } from '@/ui/theme';
 
 type Props = TextProps<never>;
 
@@ -15,4 +15,22 @@ export function Eyebrow({ style, ...props }: Props) {
   return <MutedText {...props} variant="labelSmall" style={[styles.eyebrow, style]} />;
 }
 
-const styles = StyleSheet.create({ eyebrow: { textTransform: 'uppercase' } });
+/** A lot or catalog number within other text, whose size and colour it takes. */
+export function Code({ children }: { children: string }) {
+  return <NativeText style={styles.code}>{children}</NativeText>;
+}
+
+/** What is wrong with the box above it. */
+export function ProblemText({ children }: { children: string }) {
+  const colors = useColors();
+  return (
+    <Text role="alert" variant="bodyMedium" style={{ color: colors.error }}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  eyebrow: { textTransform: 'uppercase' },
+  code: { fontFamily: typeface.mono },
+});
