@@ -1,3 +1,5 @@
+import { createWorkQueue } from '@/core/workQueue';
+
 import type { Sql } from './sql';
 
 type Work<Result> = (sql: Sql) => Promise<Result>;
@@ -11,12 +13,10 @@ export interface Database {
 
 /** One queue on one connection, because overlapping transactions would roll each other back. */
 export function queuedDatabase(sql: Sql): Database {
-  let last: Promise<unknown> = Promise.resolve();
+  const enqueue = createWorkQueue();
 
   function read<Result>(work: Work<Result>) {
-    const result = last.then(() => work(sql));
-    last = result.catch(() => {});
-    return result;
+    return enqueue(() => work(sql));
   }
 
   function write<Result>(work: Work<Result>) {

@@ -2,7 +2,15 @@ import { labelFrame, placeFrame, uprightFrame } from '../photoFrame';
 
 const photo = { width: 1000, height: 2000 };
 const near = (value) => expect.closeTo(value, -0.5);
-const readingDownwards = { image: 0, corners: [[0.1, 0.1], [0.1, 0.4], [0, 0.4], [0, 0.1]] };
+const readingDownwards = {
+  image: 0,
+  corners: [
+    [0.1, 0.1],
+    [0.1, 0.4],
+    [0, 0.4],
+    [0, 0.1],
+  ],
+};
 
 test('a crop of sideways print is turned level with it', () => {
   expect(placeFrame(readingDownwards, photo, 0)).toEqual({
@@ -14,7 +22,10 @@ test('a crop of sideways print is turned level with it', () => {
 });
 
 test('a sideways photo is stood upright, and one with no lines is left as it is', () => {
-  expect(uprightFrame([readingDownwards], photo)).toMatchObject({ angle: Math.PI / 2, width: near(2000) });
+  expect(uprightFrame([readingDownwards], photo)).toMatchObject({
+    angle: Math.PI / 2,
+    width: near(2000),
+  });
   expect(uprightFrame([], photo)).toMatchObject({ angle: 0, width: near(1000) });
 });
 

@@ -2,7 +2,8 @@ import { takePrint, typeEntry } from '../edits';
 import { checkEntries } from '../entries';
 import { sheetRead } from './sheets';
 
-const typed = (box, text, format = 'iso') => checkEntries(typeEntry(sheetRead(), box, text), format);
+const typed = (box, text, format = 'iso') =>
+  checkEntries(typeEntry(sheetRead(), box, text), format);
 
 test.each([
   ['lotNumber', ' 0000123456 ', { lotNumber: '0000123456' }],

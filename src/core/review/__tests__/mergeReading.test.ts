@@ -38,7 +38,11 @@ test('a new reading replaces unconfirmed values, and only suggests for the rest'
   sheet = typeEntry(acceptField(sheet, 'lotNumber'), 'manufacturer', '');
   sheet = reread(sheet, { lotNumber: 'OTHER1', catalogNumber: 'S7653' });
 
-  expect(valuesOf(sheet)).toMatchObject({ lotNumber: 'SLCD1234', manufacturer: null, catalogNumber: 'S7653' });
+  expect(valuesOf(sheet)).toMatchObject({
+    lotNumber: 'SLCD1234',
+    manufacturer: null,
+    catalogNumber: 'S7653',
+  });
   expect(sheet.notes.lotNumber.suggestion.values).toEqual({ lotNumber: 'OTHER1' });
 });
 

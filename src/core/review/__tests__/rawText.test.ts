@@ -10,7 +10,10 @@ test('the panel’s rows and pieces show every character of any raw text once', 
   const text = fc.string({ unit: fc.constantFrom('a', '硅', '𝛂', ':', ' ', '\n', '\r', '\t') });
   const marks = fc.array(fc.record({ start: fc.nat(12), end: fc.nat(12) }));
   const showsAll = (rawText, spans) => {
-    const shown = texts(rawText, rowsOf(rawText).flatMap((row) => piecesOf(row, spans)));
+    const shown = texts(
+      rawText,
+      rowsOf(rawText).flatMap((row) => piecesOf(row, spans)),
+    );
     expect(shown.join('').replace(/\s/g, '')).toBe(rawText.replace(/\s/g, ''));
   };
   fc.assert(fc.property(text, marks, showsAll), { seed: 7 });
@@ -27,16 +30,31 @@ test('a value can be picked from a caption that it touches, and words join as pr
 test('with no evidence, values are marked where they stand in the raw text', () => {
   const reply = replyWith();
   expect(texts(reply.rawText, sourceSpans(reply, sheetRead().values))).toEqual([
-    'Sodium chloride', 'Sigma-Aldrich', 'S9888', 'SLCD1234', '2026-03', '500 g',
+    'Sodium chloride',
+    'Sigma-Aldrich',
+    'S9888',
+    'SLCD1234',
+    '2026-03',
+    '500 g',
   ]);
 });
 
 test('a word is placed along its line', () => {
-  const corners = [[0, 0], [1, 0], [1, 0.1], [0, 0.1]];
+  const corners = [
+    [0, 0],
+    [1, 0],
+    [1, 0.1],
+    [0, 0.1],
+  ];
   const reply = { lines: [{ span: { start: 10, end: 20 }, place: { image: 2, corners } }] };
 
   expect(placeOfRawText(reply, { start: 16, end: 20 })).toEqual({
     image: 2,
-    corners: [[0.5, 0], [1, 0], [1, 0.1], [0.5, 0.1]],
+    corners: [
+      [0.5, 0],
+      [1, 0],
+      [1, 0.1],
+      [0.5, 0.1],
+    ],
   });
 });
