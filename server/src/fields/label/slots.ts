@@ -1,0 +1,76 @@
+import { sharedWidth, type Box } from '../../transcript/geometry';
+import { bestBy } from '../../transcript/statistics';
+import { ramp } from '../ramp';
+import { spansOf } from '../wording/spans';
+import type { Caption } from './captions';
+import { boxPairs, textOf, wholeOf, type Excerpt, type LabelLine } from './excerpt';
+
+/** Text that begins where a caption's value would, and runs to the next caption. */
+export interface Slot extends Excerpt {
+  caption: Caption;
+  /** From 0 to 1: how surely the caption speaks of this text. */
+  strength: number;
+}
+
+type Fit = (caption: Box, value: Box) => number;
+
+const LEADER = /^(?:[^\p{L}\p{N}<>≤≥+-]|-+(?!\d)|N[°º.](?!\w\.))*/u;
+const HOLDS_VALUE = /\d|\b[A-Z]{4}/;
+
+const heightOf = (a: Box, b: Box) => (a.height + b.height) / 2;
+
+const toTheRight: Fit = (caption, value) => {
+  const height = heightOf(caption, value);
+  const gap = (value.left - caption.right) / height;
+  const drift = Math.abs(value.middle - caption.middle) / height;
+  return gap < -0.7 ? 0 : 0.95 * ramp(drift, 1.1, 0.25) * ramp(gap, 22, 3);
+};
+
+const under: Fit = (caption, value) => {
+  const height = heightOf(caption, value);
+  const drop = (value.middle - caption.middle) / height;
+  const alignment = ramp(sharedWidth(caption, value) / height, -1, 0.5);
+  return drop < 0.5 ? 0 : 0.8 * ramp(drop, 3, 1.5) * alignment;
+};
+
+const over: Fit = (caption, value) => 0.55 * under(value, caption);
+
+/** Each place where the value of each caption may stand: after it, or else beside it. */
+export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
+  const textFrom = (line: LabelLine, from: number): Excerpt => {
+    const next = captions.find((caption) => caption.line === line && caption.end > from);
+    const end = Math.max(from, next?.start ?? line.text.length);
+    return { line, start: from + (LEADER.exec(line.text.slice(from, end))?.[0].length ?? 0), end };
+  };
+
+  const slotBeside = (caption: Caption, fit: Fit): Slot[] => {
+    const fitOf = (value: Excerpt) =>
+      Math.max(0, ...boxPairs(caption, value).map((boxes) => fit(...boxes)));
+    const others = lines.filter((line) => line !== caption.line && /\w\w|\d/.test(line.text));
+    const line = bestBy(others, (other) => fitOf(wholeOf(other)));
+    if (!line) return [];
+    // Under a row of captions, the values of several columns may have been read as one line.
+    const inRow = captions.some((other) => other !== caption && other.line === caption.line);
+    const words = spansOf(/\S+/g, line.text).map((word) => ({ line, ...word }));
+    const first = inRow && fit !== toTheRight ? bestBy(words, fitOf) : undefined;
+    const strength = caption.certainty * fitOf(wholeOf(line));
+    return [{ ...textFrom(line, first?.start ?? 0), caption, strength }];
+  };
+
+  return captions
+    .flatMap((caption): Slot[] => {
+      const after = {
+        ...textFrom(caption.line, caption.end),
+        caption,
+        strength: caption.certainty,
+      };
+      if (HOLDS_VALUE.test(textOf(after))) return [after];
+      const right = after.end === caption.line.text.length ? slotBeside(caption, toTheRight) : [];
+      if (right.some((slot) => slot.strength > 0.7 && /^\S*\d/.test(textOf(slot)))) {
+        return [after, ...right, ...slotBeside(caption, (a, b) => 0.6 * under(a, b))];
+      }
+      return [after, ...right, ...slotBeside(caption, under), ...slotBeside(caption, over)];
+    })
+    .filter(({ start, end, strength }) => end > start && strength > 0)
+    .sort((a, b) => b.strength - a.strength);
+}

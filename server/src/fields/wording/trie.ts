@@ -1,0 +1,50 @@
+export interface Trie<T> {
+  branches: Map<string, Trie<T>>;
+  entries: T[];
+}
+
+export interface Prefix<T> {
+  entry: T;
+  end: number;
+  /** Characters lost, added or misread. */
+  slips: number;
+}
+
+/** A second slip is believed only this far into a key, which also keeps the search small. */
+const CHARACTERS_PER_SLIP = 4;
+
+const emptyTrie = <T>(): Trie<T> => ({ branches: new Map(), entries: [] });
+
+export function trieOf<T>(keyed: Iterable<readonly [string, T]>): Trie<T> {
+  const root = emptyTrie<T>();
+  for (const [key, entry] of keyed) {
+    let node = root;
+    for (const char of key) {
+      const branch = node.branches.get(char) ?? emptyTrie();
+      node.branches.set(char, branch);
+      node = branch;
+    }
+    node.entries.push(entry);
+  }
+  return root;
+}
+
+/** Every entry whose key stands in `text` at `start`, give or take some slips. */
+export function prefixesAt<T>(root: Trie<T>, text: string, start: number, maxSlips = 0) {
+  const found: Prefix<T>[] = [];
+  const walk = (node: Trie<T>, end: number, slips: number) => {
+    for (const entry of node.entries) found.push({ entry, end, slips });
+    const exact = node.branches.get(text.charAt(end));
+    if (exact) walk(exact, end + 1, slips);
+    if (slips === maxSlips || end - start < slips * CHARACTERS_PER_SLIP) return;
+    const more = end < text.length;
+    if (more && node !== root && node.branches.size > 0) walk(node, end + 1, slips + 1);
+    for (const branch of node.branches.values()) {
+      if (branch === exact) continue;
+      walk(branch, end, slips + 1);
+      if (more) walk(branch, end + 1, slips + 1);
+    }
+  };
+  walk(root, start, 0);
+  return found;
+}
