@@ -1,4 +1,8 @@
+import type { CaptionKind } from '../../knowledge/captions';
+import { WORDING, type WordingKind } from '../../knowledge/wording';
+import { partition } from '../../transcript/statistics';
 import type { Transcript } from '../../transcript/types';
+import { byHeading, phraseFinder } from '../wording/phraseFinder';
 import { findCaptions, type Caption } from './captions';
 import type { Excerpt, LabelLine } from './excerpt';
 import { layOut } from './layout';
@@ -8,6 +12,8 @@ import { findSlots, type Slot } from './slots';
 export interface Label extends Transcript {
   lines: LabelLine[];
   captions: Caption[];
+  /** Grades and boilerplate. */
+  wording: (Excerpt & { kind: WordingKind })[];
   /** Strongest first. */
   slots: Slot[];
 }
@@ -15,10 +21,15 @@ export interface Label extends Transcript {
 /** A translation of the caption or a misread symbol may stand before the value. */
 const MAY_PRECEDE_VALUE = /^\D{0,12}$/;
 
+const findWording = phraseFinder(byHeading(WORDING));
+
 export function surveyLabel(transcript: Transcript): Label {
   const lines = layOut(transcript);
   const captions = lines.flatMap(findCaptions);
-  return { ...transcript, lines, captions, slots: findSlots(lines, captions) };
+  const wording = lines.flatMap((line) =>
+    findWording(line.text).map(({ start, end, meaning }) => ({ line, start, end, kind: meaning })),
+  );
+  return { ...transcript, lines, captions, wording, slots: findSlots(lines, captions) };
 }
 
 /** The slots whose value this is, strongest first: the first one's caption says what it is. */
@@ -31,4 +42,14 @@ export function slotsHolding({ slots }: Label, { line, start }: Excerpt): Slot[]
       return /\p{L}{2}/u.test(before) ? { ...slot, strength: 0.7 * slot.strength } : slot;
     })
     .sort((a, b) => b.strength - a.strength);
+}
+
+/** How surely a caption of these kinds claims the excerpt, and how much more surely another does. */
+export function captionsOn(label: Label, excerpt: Excerpt, kinds: CaptionKind[]) {
+  const [own, others] = partition(slotsHolding(label, excerpt), (slot) =>
+    kinds.includes(slot.caption.kind),
+  );
+  const [ownStrength = 0, otherStrength = 0] = [own[0]?.strength, others[0]?.strength];
+  if (ownStrength >= otherStrength) return { caption: ownStrength, otherCaption: 0 };
+  return { caption: ownStrength / 2, otherCaption: otherStrength - ownStrength / 2 };
 }

@@ -1,0 +1,62 @@
+import type { PrintedSize } from '@/core/quantity';
+
+import { barcodeClaims } from '../barcodes/claims';
+import { assign, type Choice } from './assign';
+import { checkAgainstBarcodes } from './barcodeCheck';
+import { CONVINCING, PLAUSIBLE, type Candidate, type Field } from './candidate';
+import { codeCandidates } from './codes/codeCandidates';
+import { expiryCandidates } from './expiryCandidates';
+import type { Label } from './label/label';
+import { makerCandidates } from './maker/makerCandidates';
+import type { Mention } from './maker/mentions';
+import { nameCandidates } from './name/nameCandidates';
+import { settle } from './settle';
+import { sizeCandidates } from './sizeCandidates';
+
+export interface ChosenFields {
+  fields: Record<Field, Candidate | undefined>;
+  size?: PrintedSize;
+}
+
+/** Makers come first, as they hint at the codes' shapes; the name is what the rest leave over. */
+export function chooseFields(label: Label, mentions: Mention[]): ChosenFields {
+  const claims = barcodeClaims(label.photos);
+  const decide = (field: Field, choice?: Choice) =>
+    checkAgainstBarcodes(field, settle(field, choice), claims);
+
+  const makers = makerCandidates(label, mentions);
+  const mentionsScoring = (least: number) =>
+    mentions.filter((mention) =>
+      makers.some(({ score, excerpts }) => score >= least && excerpts.includes(mention)),
+    );
+
+  const named = new Set(mentionsScoring(PLAUSIBLE).map(({ meaning }) => meaning.maker));
+  const codes = codeCandidates(label, [...named], claims);
+  const [catalog, lot, expiry] = assign([
+    codes.catalogNumber,
+    codes.lotNumber,
+    expiryCandidates(label, claims),
+  ]);
+  const catalogNumber = decide('catalogNumber', catalog);
+  const [size] = assign([sizeCandidates(label, catalogNumber)]);
+
+  const taken = [catalog, lot, expiry].flatMap((choice) =>
+    choice?.chosen && choice.chosen.score >= CONVINCING ? choice.chosen.excerpts : [],
+  );
+  const [name, maker] = assign([
+    nameCandidates(label, [...taken, ...mentionsScoring(CONVINCING)]),
+    makers,
+  ]);
+
+  return {
+    fields: {
+      reagentName: decide('reagentName', name),
+      manufacturer: decide('manufacturer', maker),
+      catalogNumber,
+      lotNumber: decide('lotNumber', lot),
+      expirationRaw: decide('expirationRaw', expiry),
+      quantity: decide('quantity', size),
+    },
+    size: size?.chosen?.size,
+  };
+}

@@ -1,0 +1,66 @@
+import { findPrintedDates } from '@/core/expiry';
+import { findPrintedSizes } from '@/core/quantity';
+
+import { NOT_A_CODE, NUMBERS_IN_CONTEXT } from '../../knowledge/decoys';
+import type { Excerpt, LabelLine } from '../label/excerpt';
+import type { Label } from '../label/label';
+import { blanked, covers, overlaps, spansOf } from '../wording/spans';
+
+/** A run of print that has the form of a code. */
+export interface PrintedCode extends Excerpt {
+  text: string;
+  /** It has the form or the setting of some other number: CAS, phone, formula, size. */
+  isDecoy: boolean;
+  isDate: boolean;
+  /** More groups of digits stand right beside it. */
+  isPartial: boolean;
+  /** How many words share its line, captions aside. */
+  wordsAround: number;
+}
+
+const TOKEN = /[A-Za-z\d]+(?:(?:[-./_]|(?<=\d),(?=\d)| -(?=\w)|(?<=\d)- (?=\d))[A-Za-z\d]+)*/g;
+const MOST_GROUPS = 4;
+
+function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
+  // A letter pair such as "BN" or "UN" may be a caption or the start of a code.
+  const clear = captions.filter(
+    (c) => c.line === line && (c.certainty > 0.8 || !/^-?\w/.test(line.text.slice(c.end))),
+  );
+  const rest = blanked(line.text, clear);
+  const [sizes, dates] = [findPrintedSizes(rest), findPrintedDates(rest)];
+  const others = NUMBERS_IN_CONTEXT.flatMap((pattern) => spansOf(pattern, line.text));
+  const wordsAround = rest.match(/\p{L}\p{Ll}{2,}|\b\p{Lu}{4,}\b/gu)?.length ?? 0;
+
+  const tokens = spansOf(TOKEN, rest)
+    .map((span) => ({ ...span, text: rest.slice(span.start, span.end) }))
+    .filter((token) => /\d|^[A-Z/-]+$/.test(token.text) && !sizes.some((s) => covers(s, token)));
+  const adjoin = (index: number) => {
+    const [left, right] = [tokens[index], tokens[index + 1]];
+    return Boolean(left && right && rest.slice(left.end, right.start) === ' ');
+  };
+  const isDigitGroup = (index: number) => /^\d+[A-Z]{0,2}$/.test(tokens[index]?.text ?? '');
+
+  return tokens.flatMap(({ start }, first) => {
+    const codes: PrintedCode[] = [];
+    for (const [extra, { end }] of tokens.slice(first, first + MOST_GROUPS).entries()) {
+      const [last, span, text] = [first + extra, { start, end }, rest.slice(start, end)];
+      codes.push({
+        line,
+        ...span,
+        text: text.replace(/ ?- ?/g, '-'),
+        isDecoy:
+          NOT_A_CODE.some((form) => form.test(text)) || others.some((o) => overlaps(o, span)),
+        isDate: dates.some((date) => covers(date, span) || (extra > 0 && overlaps(date, span))),
+        isPartial:
+          (adjoin(first - 1) && isDigitGroup(first - 1)) ||
+          (adjoin(last) && isDigitGroup(last + 1)),
+        wordsAround,
+      });
+      if (!adjoin(last)) break;
+    }
+    return codes;
+  });
+}
+
+export const findPrintedCodes = (label: Label) =>
+  label.lines.flatMap((line) => codesIn(line, label));

@@ -1,0 +1,82 @@
+import { findPrintedDates, readPrintedDate, type DateReading } from '@/core/expiry';
+
+import type { BarcodeClaim } from '../barcodes/claims';
+import { barcodeVerdict } from './barcodeCheck';
+import { weigh, type Candidate } from './candidate';
+import { sharePrint, textOf, type Excerpt } from './label/excerpt';
+import { captionsOn, type Label } from './label/label';
+import { clarityOf, isFaint, mayBeCutOff } from './label/legibility';
+import { ramp } from './ramp';
+
+const WEIGHTS = {
+  caption: 6,
+  otherCaption: -7,
+  barcode: 5,
+  fullYear: 1.6,
+  standsAlone: 1.2,
+  /** Of two dates marked only by symbols, the later is the expiry and the earlier the making. */
+  laterOfTwo: 1.5,
+  earlierOfTwo: -2.5,
+  notInCalendar: -1.5,
+  garbled: -2,
+  remote: -5,
+};
+const NEEDED_CONFIDENCE = 0.85;
+
+interface PrintedDate extends Excerpt {
+  reading: DateReading;
+}
+
+function datesOn(label: Label): PrintedDate[] {
+  const dates = label.lines.flatMap((line) =>
+    findPrintedDates(line.text).map((date) => ({ line, ...date })),
+  );
+  // After its caption, a date may be too bare or too damaged to be found by its form alone.
+  const captioned = label.slots.flatMap((slot) => {
+    const [text] =
+      /^(?:\p{L}{3}[ ./-]?)?\d[\w./-]{2,}\d|^\p{L}{3}[ ./-]?\d\d\b/u.exec(textOf(slot)) ?? [];
+    if (!text || slot.caption.kind !== 'expiry' || slot.strength < 0.7) return [];
+    const date = { ...slot, end: slot.start + text.length, reading: readPrintedDate(text) };
+    return dates.some((other) => sharePrint(other, date)) ? [] : [date];
+  });
+  return [...dates, ...captioned];
+}
+
+const dayOf = ({ reading }: PrintedDate) =>
+  reading.kind === 'date'
+    ? reading.date
+    : reading.kind === 'ambiguous'
+      ? reading.dates[0]
+      : undefined;
+
+function doubtAbout(label: Label, date: PrintedDate, caption: number): Candidate['doubt'] {
+  if (!dayOf(date)) return 'unusualShape';
+  if (mayBeCutOff(label, date)) return 'cutOff';
+  if (isFaint(date, NEEDED_CONFIDENCE)) return 'faint';
+  return caption < 0.6 ? 'noCaption' : undefined;
+}
+
+export function expiryCandidates(label: Label, claims: BarcodeClaim[]): Candidate[] {
+  const dates = datesOn(label);
+  const hasFullYear = (date: PrintedDate) => /(?:19|20)\d\d|\p{L}{3}/u.test(textOf(date));
+  const days = dates
+    .filter((date) => hasFullYear(date) && date.line.remoteness < 0.5)
+    .flatMap((date) => dayOf(date) ?? []);
+
+  return dates.map((date) => {
+    const [value, day] = [textOf(date), dayOf(date)];
+    const captions = captionsOn(label, date, ['expiry']);
+    const score = weigh(WEIGHTS, {
+      ...captions,
+      barcode: barcodeVerdict('expirationRaw', value, claims).agrees,
+      fullYear: hasFullYear(date),
+      standsAlone: ramp(date.line.text.replace(value, '').replace(/\P{L}/gu, '').length, 12, 3),
+      laterOfTwo: days.some((other) => day && other < day),
+      earlierOfTwo: days.some((other) => day && other > day),
+      notInCalendar: !day,
+      garbled: ramp(clarityOf(date), 0.9, 0.6),
+      remote: date.line.remoteness,
+    });
+    return { value, excerpts: [date], score, doubt: doubtAbout(label, date, captions.caption) };
+  });
+}

@@ -1,0 +1,66 @@
+import { mean } from '../transcript/statistics';
+import type { Choice } from './assign';
+import { CONVINCING, type Candidate, type Field } from './candidate';
+import { sharePrint, textOf } from './label/excerpt';
+import { wholeSightings } from './label/legibility';
+
+/** A rival that scores within this of the choice could as well be right. */
+const CLOSE_CALL = 1;
+/** A view read with less confidence than this has no vote. */
+const VOTING_CONFIDENCE = 0.9;
+/** Fields where one character makes another value. */
+const EXACT_FIELDS: Field[] = ['lotNumber', 'catalogNumber', 'expirationRaw', 'quantity'];
+
+const bare = (text: string) => text.toUpperCase().replace(/[^\p{L}\d]/gu, '');
+const viewsOf = ({ excerpts }: Candidate) =>
+  excerpts.flatMap(({ line }) => line.fragments.map(({ image }) => image));
+
+/** What other views read in the same place, unless they are outvoted by two or more. */
+function dissentingReadings({ excerpts }: Candidate): string[] {
+  return excerpts.flatMap((excerpt) => {
+    const votes = wholeSightings(excerpt).filter(
+      ({ glyphs }) => mean(glyphs.map(({ confidence }) => confidence)) >= VOTING_CONFIDENCE,
+    );
+    const against = votes.filter(({ text }) => bare(text) !== bare(textOf(excerpt)));
+    return votes.length - 2 * against.length >= 2 ? [] : against.map(({ text }) => text);
+  });
+}
+
+/** The chosen value, in doubt if views or rivals dispute it or the evidence is thin. */
+export function settle(
+  field: Field,
+  { chosen, rivals }: Choice = { rivals: [] },
+): Candidate | undefined {
+  if (!chosen) return undefined;
+  const valuesOf = (candidates: Candidate[]) => candidates.map(({ value }) => value);
+  const distinct = rivals.filter(
+    (rival) =>
+      !bare(chosen.value).includes(bare(rival.value)) &&
+      !rival.excerpts.some((own) => chosen.excerpts.some((other) => sharePrint(own, other))),
+  );
+
+  // A convincing rival that is never in the same photo may be on another bottle altogether.
+  const elsewhere = distinct.filter(
+    (rival) =>
+      rival.score >= CONVINCING &&
+      rival.excerpts.length > 0 &&
+      chosen.excerpts.length > 0 &&
+      !viewsOf(rival).some((view) => viewsOf(chosen).includes(view)),
+  );
+  const disputed = [
+    ...(EXACT_FIELDS.includes(field) ? dissentingReadings(chosen) : []),
+    ...valuesOf(elsewhere),
+  ];
+  const alternatives = [...disputed, ...(chosen.alternatives ?? []), ...valuesOf(rivals)];
+  if (disputed.length > 0) return { ...chosen, doubt: 'viewsDisagree', alternatives };
+
+  // One label often carries a brand beside its owner, and either is the maker.
+  const isClose =
+    field !== 'manufacturer' && distinct.some(({ score }) => chosen.score - score < CLOSE_CALL);
+  const ofChoice = isClose
+    ? 'severalCandidates'
+    : chosen.score < CONVINCING
+      ? 'readerUnsure'
+      : undefined;
+  return { ...chosen, doubt: chosen.doubt ?? ofChoice, alternatives };
+}

@@ -1,0 +1,79 @@
+import { words } from '../lists';
+
+const ELEMENTS = `
+  aluminium aluminum antimony argon arsenic barium beryllium bismuth boron bromine cadmium caesium
+  calcium carbon cerium cesium chlorine chromium cobalt copper dysprosium erbium europium fluorine
+  gadolinium gallium germanium gold hafnium holmium hydrogen indium iodine iridium iron lanthanum lead
+  lithium lutetium magnesium manganese mercury molybdenum neodymium nickel niobium nitrogen osmium
+  oxygen palladium phosphorus platinum potassium praseodymium rhenium rhodium rubidium ruthenium
+  samarium scandium selenium silicon silver sodium strontium sulfur sulphur tantalum tellurium terbium
+  thallium thorium tin titanium tungsten uranium vanadium ytterbium yttrium zinc zirconium deuterium`;
+
+const IONS = `
+  ammonium ferric ferrous cupric cuprous mercuric mercurous stannous stannic ceric cobaltous manganous
+  uranyl acetate acrylate alginate arsenate arsenite ascorbate azide benzoate bicarbonate bisulfate
+  bisulfite borate borohydride bromate bromide carbide carbonate chlorate chloride chlorite chromate
+  citrate cyanate cyanide deoxycholate dichromate dihydrogen dioxide disodium dipotassium dithionite
+  ferricyanide ferrocyanide fluoride formate gluconate glutamate hydride hydrochloride hydroxide
+  hypochlorite iodate iodide lactate metabisulfite metabisulphite molybdate nitrate nitride nitrite
+  nitroprusside oleate oxalate oxide pentoxide perchlorate periodate permanganate peroxide persulfate
+  persulphate phosphate phosphite phthalate pyruvate salicylate selenate selenite silicate stearate
+  succinate sulfate sulfide sulfite sulphate sulphide sulphite tartrate tetraborate thiocyanate
+  thiosulfate thiosulphate trioxide tungstate vanadate`;
+
+const ACIDS = `
+  acid acetic adipic ascorbic aspartic barbituric benzoic boric boronic butyric carboxylic chromic
+  cinnamic citric folic formic fumaric gallic gibberellic glutamic humic hydrobromic hydrochloric
+  hydrofluoric lactic lauric linoleic maleic malic malonic nicotinic nitric oleic orthophosphoric
+  oxalic palmitic perchloric periodic phosphoric phthalic picric propionic salicylic selenic sorbic stearic
+  succinic sulfamic sulfanilic sulfonic sulfuric sulphuric tannic tartaric trichloroacetic
+  trifluoroacetic uric`;
+
+const ORGANICS = `
+  acetaldehyde acetamide acetanilide acetone acetonitrile acetophenone acrylamide alcohol alum alumina
+  ammonia amyl anhydride aniline anisole anthracene anthrone bentonite benzaldehyde benzene benzophenone
+  benzyl borax butanol butyl caffeine camphor catechol celite charcoal chloroform cresol cyclohexane
+  dichloromethane diethyl dimethyl dimethylformamide dioxane diphenylamine dodecyl ester ethanol
+  ethanolamine ether ethyl ethylene formaldehyde formalin formamide glutaraldehyde glycerin glycerine
+  glycerol glycol graphite guanidine heptane hexane hexanes hydrazine hydroquinone hydroxylamine
+  imidazole isoamyl isopropanol isopropyl kaolin ketone lauryl lime menthol mercaptoethanol methanol
+  methyl methylene naphthalene naphthol ninhydrin octane octanol paraffin paraformaldehyde pentane
+  petroleum phenanthroline phenol phenyl piperidine polyethylene polyvinyl propanol propylene pyridine
+  pyrogallol quinoline resorcinol silica silicone soda styrene sulfoxide sulphoxide talc tetrachloride
+  tetrahydrofuran thiourea thymol toluene triethanolamine triethylamine urea vanillin water xylene`;
+
+const DYES = `
+  acridine alcian alizarin azure black blue brilliant bromocresol bromophenol bromothymol carbol
+  carmine congo coomassie crystal eosin eriochrome ethidium fluorescein fuchsin gentian giemsa green
+  haematoxylin hematoxylin hoechst indigo leishman litmus lugol malachite murexide nigrosin orange
+  orcein phenolphthalein ponceau propidium purple red resazurin rhodamine safranin sudan toluidine
+  trypan violet yellow benedict fehling nessler biuret folin ciocalteu kovacs schiff bradford`;
+
+const BIOCHEMICALS = `
+  actin adenine adenosine agar agarose alanine albumin amphotericin ampicillin amylase arabinose
+  arginine asparagine betaine biotin carbenicillin casein catalase cellulase cellulose chitosan
+  chloramphenicol cholesterol choline collagen collagenase creatinine cysteine cystine dexamethasone
+  dextran dextrin dextrose dithiothreitol doxycycline fibronectin fructose galactose gelatin gentamicin
+  glucose glutamine glutathione glycine glycogen hemoglobin heparin histidine histone inositol insulin
+  isoleucine kanamycin kinase lactose lecithin leucine ligase lipase lysine lysozyme maltose mannitol
+  mannose methionine nuclease pectin penicillin pepsin peptone peroxidase phenylalanine phosphatase
+  polymerase proline protease protein proteinase puromycin quercetin riboflavin ribose serine
+  sorbitol starch streptavidin streptomycin sucrose tetracycline thiamine threonine transcriptase
+  trehalose tris triton trizma trypsin tryptone tryptophan tubulin tween tyrosine valine vitamin
+  xylose yeast bilirubin triglycerides polysorbate`;
+
+const ABBREVIATIONS = `
+  atp bca bsa cdna ctab dapi dmem dmf dmso dna dnase dntp dpbs dpd dtt edta egta elisa fbs fitc gapdh
+  hbss hcl hepes hrp igg igm imdm iptg mab mem mes mops mtt nadh naoh pbs pcr peg pmsf qpcr rna rnase
+  rpmi ssc sybr tae taq tbe tbs temed thf tmb`;
+
+/** English words that name a substance. Misread words are mended towards these. */
+export const SUBSTANCES = [
+  ELEMENTS,
+  IONS,
+  ACIDS,
+  ORGANICS,
+  DYES,
+  BIOCHEMICALS,
+  ABBREVIATIONS,
+].flatMap(words);
