@@ -1,9 +1,12 @@
+import { createBuiltInReader } from './builtInReader';
 import type { RelayConfig } from './config';
 import type { EndpointOptions } from './http/endpoint';
 import { checkExposure, type ExposureOptions } from './http/exposure';
 import { listen, type RunningRelay } from './http/listen';
-import { Refusal, type LabelReader } from './port';
 import { createVisionReader } from './provider/visionReader';
+import { withSecondWitness } from './provider/witness/witnessedReader';
+import { queued } from './queuedRecognizer';
+import { startRecognizer } from './recognition/recognizer';
 
 /** Resolves once the relay can read labels. Rejects with a `ConfigError` for a wrong setting. */
 export async function startRelay(
@@ -11,8 +14,15 @@ export async function startRelay(
   options: EndpointOptions & ExposureOptions = {},
 ): Promise<RunningRelay> {
   checkExposure(config, options);
-  const reader: LabelReader = {
-    read: () => Promise.reject(new Refusal('readerFault', 'No reader is connected.')),
-  };
-  return listen(config.provider ? createVisionReader(config.provider) : reader, config, options);
+  const recognizer = queued(await startRecognizer());
+  try {
+    const reader = config.provider
+      ? withSecondWitness(createVisionReader(config.provider), recognizer)
+      : createBuiltInReader(recognizer);
+    const relay = await listen(reader, config, options);
+    return { ...relay, close: () => relay.close().then(() => recognizer.close()) };
+  } catch (error) {
+    await recognizer.close();
+    throw error;
+  }
 }
