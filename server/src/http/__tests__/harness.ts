@@ -61,20 +61,23 @@ export function heldReader() {
   };
 }
 
+export const posterTo =
+  (url) =>
+  (body = scanOf([JPEG]), { headers, ...init } = {}) =>
+    fetch(`${url}/extract`, {
+      method: 'POST',
+      headers: { ...AUTHORIZED, ...headers },
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+      ...init,
+    });
+
 /** Serves the reader on a free loopback port until the test ends. */
 export async function serve(t, reader = instantReader, settings = {}, options = {}) {
   const records = [];
   const config = loadConfig({ RELAY_TOKEN: TOKEN, PORT: '0', ...settings });
   const relay = await listen(reader, config, { log: (record) => records.push(record), ...options });
   t.after(() => relay.close());
-  const post = (body = scanOf([JPEG]), { headers, ...init } = {}) =>
-    fetch(`${relay.url}/extract`, {
-      method: 'POST',
-      headers: { ...AUTHORIZED, ...headers },
-      body: typeof body === 'string' ? body : JSON.stringify(body),
-      ...init,
-    });
-  return { ...relay, post, records };
+  return { ...relay, post: posterTo(relay.url), records };
 }
 
 export async function assertRefused(response, code, cause = /./) {

@@ -1,8 +1,9 @@
-import type { FieldEvidence, LabelContent, LabelReading } from '@/core/contract';
+import type { DoubtReason, FieldEvidence, LabelContent, LabelReading } from '@/core/contract';
 
 import type { BarcodeClaim } from '../../barcodes/claims';
 import { barcodeVerdict } from '../../fields/barcodeCheck';
 import type { Field } from '../../fields/candidate';
+import { partition } from '../../transcript/statistics';
 import type { Transcript } from '../../transcript/types';
 import { findOnPhoto } from './locate';
 import { sizeText, type ValueKind } from './valueKinds';
@@ -20,53 +21,71 @@ export function valueIn(content: LabelContent, field: Field): string | null {
   return content.quantity === null ? null : sizeText(content.quantity, content.unit);
 }
 
-function askBarcodes(field: Field, kind: ValueKind, value: string, claims: BarcodeClaim[]) {
-  const named = claims.filter((claim) => claim.kind !== 'unknown');
-  const { agrees, contradictions } = barcodeVerdict(field, value, named);
-  const holdsValue = (payload: BarcodeClaim) =>
-    kind.likenesses(value, payload.value).some(({ reading }) => kind.agrees(value, reading));
+/** With these doubts our reader has only guessed which piece of print is the field. */
+const GUESSES: (DoubtReason | undefined)[] = ['noCaption', 'severalCandidates'];
+
+/** What the built-in reader makes of a value: its place, and the readings that stand against it. */
+function askPrint(
+  field: Field,
+  kind: ValueKind,
+  value: string,
+  { transcript, reading }: Testimony,
+) {
+  const agrees = (other?: string | null) => !!other && kind.agrees(value, other);
+  const ownValue = reading && valueIn(reading, field);
+  const own = reading?.evidence?.[field] ?? {};
+  const otherViews = own.doubt === 'viewsDisagree' ? [ownValue, ...(own.alternatives ?? [])] : [];
+  const against = (others: (string | null | undefined)[]) =>
+    others.flatMap((other) => (other && kind.isValue(other) && !agrees(other) ? [other] : []));
+  if (agrees(ownValue)) {
+    return { place: own.place, isSeen: true, rivals: [], otherViews: against(otherViews) };
+  }
+
+  const print = findOnPhoto(transcript, kind, value);
+  const isSeen = agrees(print?.reading);
   return {
-    confirmsField: agrees,
-    // An unknown payload vouches for a code's characters, but not for which field it is.
-    confirmsCharacters: claims.some((claim) => claim.kind === 'unknown' && holdsValue(claim)),
-    contradictions,
+    place: print?.place ?? own.place,
+    isSeen,
+    rivals: isSeen && GUESSES.includes(own.doubt) ? [] : against([ownValue, print?.reading]),
+    otherViews: against(otherViews),
+    // Rightly copied, but captioned as something else, such as the date of manufacture.
+    isDecoy: reading?.metadata.some((item) => agrees(item.value)),
   };
 }
 
-/** Holds one of the model's codes, dates or sizes against the print, our own reading and barcodes. */
+function askBarcodes(field: Field, kind: ValueKind, value: string, { claims }: Testimony) {
+  const [payloads, named] = partition(claims, (claim) => claim.kind === 'unknown');
+  const { agrees, contradictions } = barcodeVerdict(field, value, named);
+  const inPayloads = payloads.flatMap((payload) => kind.likenesses(value, payload.value));
+  return {
+    namesIt: agrees,
+    // An unknown payload vouches for a code's characters, but not for which field it is.
+    spellsIt: agrees || inPayloads.some(({ reading }) => kind.agrees(value, reading)),
+    rivals: contradictions.map((claim) => claim.value),
+  };
+}
+
+/** Holds one of the model's codes, dates or sizes against the print and the barcodes. */
 export function checkValue(
   field: Field,
   kind: ValueKind,
   value: string,
-  { transcript, claims, reading }: Testimony,
+  testimony: Testimony,
 ): FieldEvidence {
-  const differs = (other: string) => !kind.agrees(value, other);
-  const ownValue = reading && valueIn(reading, field);
-  const own = reading?.evidence?.[field] ?? {};
-  const isAgreed = !!ownValue && !differs(ownValue);
-  const print = isAgreed
-    ? { reading: ownValue, place: own.place }
-    : findOnPhoto(transcript, kind, value);
-  const barcodes = askBarcodes(field, kind, value, claims);
-  const place = print?.place ?? own.place;
-  const otherViews = own.doubt === 'viewsDisagree' ? (own.alternatives ?? []) : [];
-  if (barcodes.confirmsField && otherViews.length === 0) return { place, barcodeAgrees: true };
+  const { place, ...print } = askPrint(field, kind, value, testimony);
+  const barcodes = askBarcodes(field, kind, value, testimony);
+  // Some payloads leave out part of the printed code, so a barcode never outvotes longer print.
+  const isOutvoted = (rival: string) =>
+    !rival.includes(value) &&
+    (barcodes.namesIt || (barcodes.spellsIt && kind.likenesses(value, rival).length > 0));
+  const rivals = print.rivals.filter((rival) => !isOutvoted(rival));
+  const alternatives = [...new Set([...barcodes.rivals, ...rivals, ...print.otherViews])];
+  const doubting = (doubt: DoubtReason) => ({ place, doubt, alternatives });
 
-  const isMisreading = (other: string) =>
-    barcodes.confirmsCharacters && kind.likenesses(value, other).length > 0;
-  const encoded = barcodes.contradictions.map((claim) => claim.value);
-  const rivals = [ownValue, print?.reading, ...otherViews].flatMap((other) =>
-    other && differs(other) && !isMisreading(other) ? [other] : [],
-  );
-  const alternatives = [...new Set([...encoded, ...rivals])];
-  if (encoded.length > 0) return { place, doubt: 'barcodeDisagrees', alternatives };
-  if (rivals.length > 0) {
-    return { place, doubt: isAgreed ? 'viewsDisagree' : 'readersDisagree', alternatives };
-  }
-  if (barcodes.confirmsCharacters) return { place, barcodeAgrees: true };
-  if (!print) return { doubt: 'notOnPhoto' };
-
-  // Rightly copied, but we read it as something else, such as the date of manufacture.
-  const isDecoy = !isAgreed && reading?.metadata.some((item) => !differs(item.value));
-  return isDecoy ? { place, doubt: 'readersDisagree' } : { place };
+  if (barcodes.rivals.length > 0) return doubting('barcodeDisagrees');
+  if (rivals.length > 0) return doubting('readersDisagree');
+  if (print.otherViews.length > 0) return doubting('viewsDisagree');
+  if (barcodes.spellsIt) return { place, barcodeAgrees: true };
+  if (print.isDecoy) return doubting('readersDisagree');
+  return print.isSeen ? { place } : doubting('notOnPhoto');
 }

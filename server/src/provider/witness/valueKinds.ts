@@ -13,6 +13,8 @@ export interface Likeness extends NearSpan {
 
 /** How one kind of value is looked for in text, and when two readings of it agree. */
 export interface ValueKind {
+  /** Whether a reading is whole enough to offer in a value's place. */
+  isValue(reading: string): boolean;
   likenesses(value: string, text: string): Likeness[];
   agrees(value: string, reading: string): boolean;
 }
@@ -35,10 +37,14 @@ function wholeCodesLike(value: string, text: string): Likeness[] {
   return [{ start, end, errors: near.errors, reading: text.slice(start, end) }];
 }
 
-export const LOT: ValueKind = { likenesses: wholeCodesLike, agrees: samePrint };
+export const LOT: ValueKind = {
+  isValue: () => true,
+  likenesses: wholeCodesLike,
+  agrees: samePrint,
+};
 
 export const CATALOG: ValueKind = {
-  likenesses: wholeCodesLike,
+  ...LOT,
   agrees(value, reading) {
     // "S9888" is a right reading of "S9888-500G".
     const [, stem = '', suffix = ''] = /^(.+)-(.+)$/.exec(reading) ?? [];
@@ -53,6 +59,7 @@ function datesMeant(text: string): string[] {
 }
 
 export const DATE: ValueKind = {
+  isValue: (reading) => datesMeant(reading).length > 0,
   likenesses(value, text) {
     const dates = findPrintedDates(text).flatMap(({ start, end, text: reading }) => {
       const errors = DATE.agrees(value, reading) ? 0 : closestSpan(value, reading)?.errors;
@@ -70,6 +77,7 @@ export const DATE: ValueKind = {
 };
 
 export const SIZE: ValueKind = {
+  isValue: () => true,
   // Sizes are too short for a near miss to mean anything.
   likenesses: (value, text) =>
     findPrintedSizes(text)
