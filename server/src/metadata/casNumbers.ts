@@ -4,7 +4,7 @@ import { sum } from '../transcript/statistics';
 
 const DIGIT_FOR = new Map(Object.entries({ O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' }));
 const CAPTIONED =
-  /(?<![a-z])[CG] ?\.?A ?\.?[S5][-. ]*(?:N[o0r°]|RN|Number|N)?[-.:#[ ]*([\dOoIlSB][-.\dOoIlSB ]{3,15})/gi;
+  /(?<![a-z])[CG] ?\.?A ?\.?[S5][-. ]*(?:Number|RN|N?[or°]|N0?)?[-.:#[ ]*([\dOoIlSB][-.\dOoIlSB ]{3,15})/gi;
 /** With no caption, only the exact form counts, and not as a piece of a longer code. */
 const BARE = /(?<![\w./-])[1-9]\d{1,6}-\d\d-\d(?![\w/-]|\.\d)/g;
 const FIRST_REGISTERED = 50_00_0;
@@ -17,11 +17,10 @@ function verified(digits: string): string | undefined {
   return digits.replace(/(\d\d)(\d)$/, '-$1-$2');
 }
 
-/** Hyphens may be lost or misread, but those that were read must stand where they belong. */
+/** The last hyphen may be lost. Without the first, a number cut short could pass for another. */
 function mended(printed: string): string | undefined {
   const text = printed.replace(/[a-z]/gi, (letter) => DIGIT_FOR.get(letter) ?? letter);
-  const [number] =
-    /^\d[\d ]+[-. ]*\d ?\d[-. ]+\d(?![-.]?\d)|^\d+[-. ]*\d{3}(?![-.]|\d)/.exec(text) ?? [];
+  const [number] = /^\d[\d ]+[-. ]+\d ?\d[-. ]*\d(?![-.]?\d)/.exec(text) ?? [];
   return number && verified(number.replace(/\D/g, ''));
 }
 

@@ -3,7 +3,7 @@ import type { MetadataEntry } from '@/core/contract';
 /** How a mark is printed, and its usual name, in which `$1` stands for what was captured. */
 type Mark = [printed: RegExp, name: string];
 
-const QC = String.raw`\b(?:[QO0]\.? ?C\.?|Q\.?A\.?|quality(?: control| assurance)?)`;
+const QC = String.raw`\b(?:[QO0]\.? ?C\.?|Q\.?[AOG]\.?|quality(?: control| assurance)?)`;
 const stamp = (word: string) =>
   new RegExp(
     String.raw`${QC}(?: status)?[-: \n]*(?:${word})\b|\b(?:${word})(?: by)? ${QC}(?![a-z])`,
@@ -30,9 +30,9 @@ const MARKS: (Omit<MetadataEntry, 'value'> & { marks: Mark[] })[] = [
     kind: 'certification',
     label: 'Specification',
     marks: [
-      [/(?<![A-Z])A\.?C\.?S(?![A-Z\d])|\bA[cC]s\b/g, 'ACS'],
+      [/(?<![A-Z])A\.?C\.?S(?!(?!ISO)[A-Z\d])|\bA[cC]s\b/g, 'ACS'],
       [/\bU\.?S\.?P\b(?!\.? ?[\d,]{5})/g, 'USP'],
-      [/\b(?:Ph\.? ?Eur|Eur\.? ?Ph|PH\.? ?EUR)\b/g, 'Ph. Eur.'],
+      [/\b(?:Ph\.?\s?Eur|Eur\.? ?Ph|PH\.?\s?EUR)\b/g, 'Ph. Eur.'],
       [/\bFCC\b/g, 'FCC'],
       // Two letters are a pharmacopoeia only in a list of them: BP also starts codes and addresses.
       [/(?<=\b(?:USP|Eur\.?|ACS|FCC|NF|[BEIJ]P|[Mm]eets)[-,/ ]+)(NF|[BIJ]P|ChP)\b/g, '$1'],
@@ -42,7 +42,7 @@ const MARKS: (Omit<MetadataEntry, 'value'> & { marks: Mark[] })[] = [
         'Ph. Eur.',
       ],
       [
-        /(?<=(?:[Rr]eag|ACS)[., ]+)IS[O0]\b(?! ?\d)|\bIS[O0](?=[., ]+(?:[Rr]eag|ACS))/g,
+        /(?<=(?:[Rr]eag|ACS)[., ]*)IS[O0]\b(?! ?\d)|\bIS[O0](?=[., ]+(?:[Rr]eag|ACS))/g,
         'Reag. ISO',
       ],
       [/\bJIS\b/g, 'JIS'],
@@ -56,15 +56,10 @@ const MARKS: (Omit<MetadataEntry, 'value'> & { marks: Mark[] })[] = [
         /[I1l][S5][O0](?:\/IEC)?[- ]?(9001|13485|14001|15189|17025|17034|22000|45001)(?!\d)/g,
         'ISO $1',
       ],
-      [
-        /\bc?GMP(?=[- ](?:[Gg]rade|[Cc]ertified|[Cc]ompliant|[Ff]acility|[Mm]anufactured))|(?<=^|under |WHO[- ]|[&,] )GMP\b|under cGMP/gm,
-        'GMP',
-      ],
+      // cGMP is also a nucleotide.
+      [/(?<!5'-|yclic |-di-)\bGMP\b|under cGMP|\bcGMP[- ](?:grade|certified|compliant)/g, 'GMP'],
       [/(?<=^| {2})C[E€](?: ?\d{4})?(?=$| {2})|\bCE[- ](?:IVD|mark)|\bIVD CE\b/gm, 'CE'],
-      [
-        /\bIVD\b|(?<![Nn][Oo][Tt] )\b(?:[Ff]or [Ii]n[- ]?[Vv]itro [Dd]iagnostic|FOR IN[- ]?VITRO DIAGNOSTIC)/g,
-        'IVD',
-      ],
+      [/\bIVD\b|\bin[- ]?vitro[- ]diagnosti/gi, 'IVD'],
       [/\bNIST[- ]traceable|traceable to (?:SRM from )?NIST/gi, 'NIST traceable'],
       [/\bkosher\b/gi, 'Kosher'],
       [/\bhalal\b/gi, 'Halal'],
@@ -72,8 +67,8 @@ const MARKS: (Omit<MetadataEntry, 'value'> & { marks: Mark[] })[] = [
   },
 ];
 
-const DENIAL = /\b(?:not|non)[- ](?:(?:for|an?|yet|intended|made|under) )*$/i;
-const DENIAL_REACH = 24;
+const DENIAL = /\b(?:not|non)[- ](?:(?:for|an?|yet|intended|made|under|use|in|human|or) )*$/i;
+const DENIAL_REACH = 40;
 
 /** The QC stamps and certifications that a label claims. */
 export function marksIn(text: string): MetadataEntry[] {

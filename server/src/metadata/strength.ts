@@ -16,9 +16,9 @@ const MOLAR_OR_FOLD = new RegExp(
 const CAPTION = /assay|purity|gehalt|reinheit|puret[eé]|pureza|含量|纯度|純度/i;
 const AT_LEAST = /^(?:[≥≧>]|min)/i;
 const SOLUTION = /solution|soln|l[oö]sung|in (?:water|H2O)|aqueous|[wv]\/[wv]/i;
-/** Lines about impurities, ingredients and physical constants. */
+/** Lines about impurities, ingredients, physical constants and addresses. */
 const ASIDE =
-  /\bmax|\bfree\b|contain|\bwith\b|^\[|\d-\d\d-\d|\d - \d+ - \d|densit|dichte|^d\b|solub/i;
+  /\bmax|\bfree\b|contain|\bwith\b|^\[|\d-\d\d-\d|\d - \d+ - \d|\bpH of|street|road|densit|dichte|^d\b|solub/i;
 const LOWEST_PURITY = 90;
 const LOWEST_STRENGTH = 5;
 
