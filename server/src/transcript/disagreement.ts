@@ -13,30 +13,36 @@ const FINE_PRINT_LENGTH = 30;
 const isWellRead = (slot?: Slot): slot is Slot => isPrinted(slot) && slot.confidence >= WELL_READ;
 const breadthOf = ({ votes }: Slot) => Math.max(...votes.map(({ breadth }) => breadth));
 
-/** Whether a strand stops here because of a bottle's edge. `shared` runs away from that end. */
-function stopsAtEdge(shared: Pair[], [beyond]: Pair[]): boolean {
+/** How many characters at one end of the overlap are spoilt by a cut. `shared` starts there. */
+function spoiltByCut(shared: Pair[], [beyond]: Pair[]): number {
   const ratios = shared.flatMap(([a, b]) => (a && b ? [breadthOf(a) / breadthOf(b)] : []));
   const ratio = mean(ratios.slice(0, EDGE_GLYPHS));
-  if (beyond) return (beyond[0] ? 1 / ratio : ratio) < SQUEEZED;
   // Where both stop together a code gets no excuse: two lots often differ only at the end.
-  return Math.min(ratio, 1 / ratio) < SQUEEZED && !shared.some(hasDigit);
+  const isSqueezed = beyond
+    ? (beyond[0] ? 1 / ratio : ratio) < SQUEEZED
+    : Math.min(ratio, 1 / ratio) < SQUEEZED && !shared.some(hasDigit);
+  if (isSqueezed) return EDGE_GLYPHS;
+  const lastSeen = beyond && shared[0]?.[beyond[0] ? 1 : 0];
+  return lastSeen?.votes.every((vote) => vote.isAtFrame) ? 1 : 0;
 }
 
 function lengthensWord([last]: Pair[], overhang: Pair[]): boolean {
-  const added = overhang.flat().filter(isLetterOrDigit);
-  const isAttached =
-    !!last?.some(isLetterOrDigit) && !overhang.flat().some((slot) => slot?.char === ' ');
+  const added = overhang.flat().filter((slot) => slot !== undefined);
+  const { length } = added.filter(isLetterOrDigit);
   return (
-    isAttached && added.length > 0 && added.length <= SHORT_OVERHANG && added.every(isWellRead)
+    length > 0 &&
+    length <= SHORT_OVERHANG &&
+    added.every(isWellRead) &&
+    !!last?.some(isLetterOrDigit)
   );
 }
 
 /** Two views that clearly read different things show two values, which are never made one. */
 export function disagreeClearly({ before, shared, after }: Overlap): boolean {
-  const cutAtStart = stopsAtEdge(shared, before);
-  const cutAtEnd = stopsAtEdge(shared.toReversed(), after);
-  if (!cutAtStart && lengthensWord(shared, before)) return true;
-  if (!cutAtEnd && lengthensWord(shared.toReversed(), after)) return true;
+  const atStart = spoiltByCut(shared, before);
+  const atEnd = spoiltByCut(shared.toReversed(), after);
+  if (atStart === 0 && lengthensWord(shared, before)) return true;
+  if (atEnd === 0 && lengthensWord(shared.toReversed(), after)) return true;
 
   const line = [...before, ...shared, ...after];
   const holdsCode = line.length < FINE_PRINT_LENGTH && line.some(hasDigit);
@@ -46,8 +52,8 @@ export function disagreeClearly({ before, shared, after }: Overlap): boolean {
     if (pair.every(isPrinted)) return pair.every(isWellRead);
     return holdsCode && pair.some((slot) => isWellRead(slot) && /[A-Z\d]/.test(slot.char));
   });
-  // An edge excuses one confident slip.
-  const facing = shared.slice(cutAtStart ? EDGE_GLYPHS : 0, cutAtEnd ? -EDGE_GLYPHS : undefined);
-  const excused = Number(cutAtStart) + Number(cutAtEnd);
+  // Each cut excuses one confident slip.
+  const facing = shared.slice(atStart, shared.length - atEnd);
+  const excused = Math.sign(atStart) + Math.sign(atEnd);
   return differences.length > excused || differences.some((pair) => facing.includes(pair));
 }

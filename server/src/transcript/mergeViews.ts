@@ -1,14 +1,21 @@
 import { sharedWidth } from './geometry';
 import { joined, linkBetween, type Link } from './link';
-import { anchorsBetween, bestPlacement, moved, placementBelow, ROW_SLACK } from './placement';
-import { mean, sum } from './statistics';
+import { anchorsBetween, likelyPlacements, moved, placementBelow, ROW_SLACK } from './placement';
+import { bestBy, mean, sum } from './statistics';
 import type { Strand } from './strand';
 
 /** The lines that run one way on one or more photos, in one set of flat coordinates. */
 type Sheet = Strand[];
 
-const MIN_SUPPORT = 1.5;
-const SCRAP_CONFIDENCE = 0.8;
+/** A placement with this share of the best one's support is tried too. */
+const RIVAL_SUPPORT = 0.3;
+const MIN_FIT = 2;
+/** Strands in different places are compared only if this share of one recurs in the other. */
+const MIN_RECURRENCE = 0.15;
+const COLLISION_COST = 0.4;
+const SCRAP = { clarity: 0.8, coverage: 0.5 };
+
+const clarity = ({ slots }: Strand) => mean(slots.map(({ confidence }) => confidence));
 
 const imagesOf = (sheet: Sheet) =>
   new Set(
@@ -33,18 +40,17 @@ function linksBetween(fixed: Sheet, moving: Sheet): Link[] {
   const inPlace = fixed.flatMap((a) =>
     moving.filter((b) => coverage(a, b) > 0).map((b) => linkBetween(a, b)),
   );
-  const elsewhere = anchorsBetween(fixed, moving)
-    .filter(
-      ({ fixed: a, moving: b, weight }) =>
-        coverage(a, b) === 0 && weight >= Math.min(a.text.length, b.text.length) / 4,
-    )
-    .map((anchor) => linkBetween(anchor.fixed, anchor.moving));
+  const elsewhere = anchorsBetween(fixed, moving).map((anchor) => {
+    const [a, b] = [anchor.fixed.strand, anchor.moving.strand];
+    const recurs = anchor.weight >= MIN_RECURRENCE * Math.min(a.text.length, b.text.length);
+    return recurs && coverage(a, b) === 0 ? linkBetween(a, b) : undefined;
+  });
   return [...inPlace, ...elsewhere]
     .filter((link) => link !== undefined)
     .sort((a, b) => b.strength - a.strength);
 }
 
-/** Joins the surest links first. A strand may bridge several, so each is checked again in its turn. */
+/** Joins the surest links first. A strand may bridge several, so each is checked again. */
 function joinAll(strands: Sheet, links: Link[]): Sheet {
   const current = new Map(strands.map((strand) => [strand, strand]));
   for (const planned of links) {
@@ -60,28 +66,34 @@ function joinAll(strands: Sheet, links: Link[]): Sheet {
 }
 
 /** Two sides of a box may share a word, but then the rest of their text collides. */
-function fitTogether(fixed: Sheet, moving: Sheet, links: Link[]): boolean {
-  const loose = moving.filter((strand) => !links.some(({ b }) => b === strand));
-  const colliding = loose.map(
-    (strand) =>
-      sum(strand.slots.map((slot) => slot.confidence ** 4)) *
-      Math.max(...fixed.map((other) => coverage(strand, other))),
-  );
-  return sum(links.map(({ strength }) => strength)) > 2 + sum(colliding) / 2;
+function layOver(fixed: Sheet, moving: Sheet) {
+  const links = linksBetween(fixed, moving);
+  const fitOf = (strand: Strand) => {
+    const link = links.find(({ b }) => b === strand);
+    if (link?.isInPlace) return link.strength;
+    const collision = link ? 1 : Math.max(...fixed.map((other) => coverage(strand, other)));
+    return clarity(strand) < SCRAP.clarity ? 0 : -COLLISION_COST * collision * strand.text.length;
+  };
+  return { moving, links, fit: sum(moving.map(fitOf)) };
 }
 
 function mergeBestPair(sheets: Sheet[]): Sheet[] | undefined {
   const pairs = sheets.flatMap((fixed, at) =>
-    sheets.slice(at + 1).flatMap((other) => {
-      const fit = !shareAPhoto(fixed, other) && bestPlacement(anchorsBetween(fixed, other));
-      return fit && fit.support >= MIN_SUPPORT ? [{ fixed, other, ...fit }] : [];
-    }),
+    sheets
+      .slice(at + 1)
+      .filter((other) => !shareAPhoto(fixed, other))
+      .map((other) => {
+        const placements = likelyPlacements(anchorsBetween(fixed, other));
+        return { fixed, other, placements, support: placements[0]?.support ?? 0 };
+      }),
   );
-  for (const { fixed, other, placement } of pairs.sort((a, b) => b.support - a.support)) {
-    const moving = moved(other, placement);
-    const links = linksBetween(fixed, moving);
-    if (!fitTogether(fixed, moving, links)) continue;
-    const merged = joinAll([...fixed, ...moving], links);
+  for (const { fixed, other, placements, support } of pairs.sort((a, b) => b.support - a.support)) {
+    const trials = placements
+      .filter((placement) => placement.support >= RIVAL_SUPPORT * support)
+      .map((placement) => layOver(fixed, moved(other, placement)));
+    const best = bestBy(trials, ({ fit }) => fit);
+    if (!best || best.fit < MIN_FIT) continue;
+    const merged = joinAll([...fixed, ...best.moving], best.links);
     return sheets
       .filter((sheet) => sheet !== other)
       .map((sheet) => (sheet === fixed ? merged : sheet));
@@ -89,14 +101,12 @@ function mergeBestPair(sheets: Sheet[]): Sheet[] | undefined {
   return undefined;
 }
 
-const clarity = ({ slots }: Strand) => mean(slots.map(({ confidence }) => confidence));
-
 /** A garbled glimpse, at a bottle's edge, of a line that another view reads well. */
 function isScrap(strand: Strand, sheet: Sheet): boolean {
-  if (clarity(strand) >= SCRAP_CONFIDENCE) return false;
+  if (clarity(strand) >= SCRAP.clarity && strand.text.length > 1) return false;
   return sheet.some(
     (other) =>
-      coverage(strand, other) > 0.5 &&
+      coverage(strand, other) > SCRAP.coverage &&
       clarity(other) > clarity(strand) &&
       other.text.length >= strand.text.length &&
       !shareAPhoto([strand], [other]),

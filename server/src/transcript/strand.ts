@@ -1,6 +1,7 @@
 import { plainPrint } from '@/core/plainPrint';
 
-import type { Glyph, TextLine } from '../recognition/types';
+import { TWIN_CHARACTERS } from '../knowledge/lookAlikes';
+import type { Glyph, PhotoText, TextLine } from '../recognition/types';
 import type { FlatLine } from './flatten';
 import type { Box } from './geometry';
 import { bestBy, sum } from './statistics';
@@ -14,6 +15,8 @@ interface Vote {
   glyph: Glyph;
   /** How wide the print is here for its height. It narrows as a bottle curves away. */
   breadth: number;
+  /** The photo ends here, perhaps through this character. */
+  isAtFrame: boolean;
 }
 
 /** One printed character, as the views have it. */
@@ -43,19 +46,27 @@ const ABSENCE_WEIGHT = 0.4;
 /** From 1 down towards 0 as a character nears the place where its line is cut off. */
 export const edgeTrust = (distance: number) => Math.min(1, (distance + 1) / (EDGE_GLYPHS + 1));
 
+const SHAPES = new Map(
+  [...TWIN_CHARACTERS, '1/', 'uμ'].flatMap((twins) =>
+    [...twins].map((char) => [char, twins.charAt(0)]),
+  ),
+);
 const shapeOf = (text: string) =>
-  plainPrint(text)
-    .replace(/o/g, '0')
-    .replace(/[il|/]/g, '1')
-    .replace(/μ/g, 'u');
+  plainPrint(text).replace(/./g, (char) => SHAPES.get(char) ?? char);
 
-export function strandOf({ line, box, offsets }: FlatLine, image: number): Strand {
+export function strandOf(
+  { line, box, offsets }: FlatLine,
+  photo: PhotoText,
+  image: number,
+): Strand {
   const shapes = shapeOf(line.text);
   const slots = line.glyphs.map((glyph, index) => {
     const around = offsets.slice(Math.max(0, index - 2), index + 3);
     const pitch = (Math.max(...around) - Math.min(...around)) / (around.length - 1) || 1;
+    const [x, y] = glyph.at;
+    const isAtFrame = Math.min(x, y, photo.width - x, photo.height - y) < line.height;
     return {
-      votes: [{ image, line, index, glyph, breadth: pitch / line.height }],
+      votes: [{ image, line, index, glyph, breadth: pitch / line.height, isAtFrame }],
       offset: offsets[index] ?? box.left,
       char: glyph.char,
       shape: shapes.charAt(index),

@@ -14,7 +14,7 @@ export function transcribe(photos: PhotoText[]): Transcript {
   const sheets = photos.flatMap((photo, image) => {
     // The same photo sent twice is no second opinion.
     if (photos.slice(0, image).some((earlier) => isDeepStrictEqual(earlier, photo))) return [];
-    return flatten(photo.lines).map((group) => group.map((line) => strandOf(line, image)));
+    return flatten(photo.lines).map((group) => group.map((line) => strandOf(line, photo, image)));
   });
 
   let rawText = '';

@@ -54,6 +54,16 @@ describe('views of one label', () => {
     assert.equal(placeOf(transcript, line, lot).image, 1);
   });
 
+  it('join close-ups whose frame cuts through a character', () => {
+    const left = photoOf(['Glycine tabl', '734096E', 'Keep it col'], {
+      warp: ([x, y]) => [x + 830, y],
+    });
+    const right = photoOf(['  ycine tablets', '  4096BT', '  ep it cold'], {
+      warp: ([x, y]) => [x - 120, y],
+    });
+    assert.deepEqual(rowsOf(left, right), ['Glycine tablets', '734096BT', 'Keep it cold']);
+  });
+
   it('count a photo that is sent twice as one', () => {
     const { lines } = transcribe([photoOf(vial()), photoOf(vial()), photoOf(vial())]);
     assert.deepEqual(
