@@ -35,14 +35,14 @@ const MARKS: (Omit<MetadataEntry, 'value'> & { marks: Mark[] })[] = [
       [/\b(?:Ph\.?\s?Eur|Eur\.? ?Ph|PH\.?\s?EUR)\b/g, 'Ph. Eur.'],
       [/\bFCC\b/g, 'FCC'],
       // Two letters are a pharmacopoeia only in a list of them: BP also starts codes and addresses.
-      [/(?<=\b(?:USP|Eur\.?|ACS|FCC|NF|[BEIJ]P|[Mm]eets)[-,/ ]+)(NF|[BIJ]P|ChP)\b/g, '$1'],
+      [/(?<=\b(?:USP|Eur\.?|ACS|FCC|NF|[BEIJ]P|[Mm]eets)[-,/ ]{1,3})(NF|[BIJ]P|ChP)\b/g, '$1'],
       [/\b(NF|[BIJ]P|ChP)(?=[-,/ ]+(?:USP|Ph|ACS|FCC|NF|[BEIJ]P|[Gg]rade)\b)/g, '$1'],
       [
-        /(?<=\b(?:USP|ACS|NF|[BIJ]P)[,/ ]+)EP\b|\bEP(?=[,/ ]+(?:USP|NF|[BIJ]P|[Gg]rade)\b)/g,
+        /(?<=\b(?:USP|ACS|NF|[BIJ]P)[,/ ]{1,3})EP\b|\bEP(?=[,/ ]+(?:USP|NF|[BIJ]P|[Gg]rade)\b)/g,
         'Ph. Eur.',
       ],
       [
-        /(?<=(?:[Rr]eag|ACS)[., ]*)IS[O0]\b(?! ?\d)|\bIS[O0](?=[., ]+(?:[Rr]eag|ACS))/g,
+        /(?<=(?:[Rr]eag|ACS)[., ]{0,3})IS[O0]\b(?! ?\d)|\bIS[O0](?=[., ]+(?:[Rr]eag|ACS))/g,
         'Reag. ISO',
       ],
       [/\bJIS\b/g, 'JIS'],

@@ -18,9 +18,9 @@ interface Slope {
 
 const SAME_DIRECTION = Math.cos(Math.PI / 5);
 const GLYPHS_PER_SLOPE = 4;
-const FITTING_ROUNDS = 12;
+const FITTING_ROUNDS = 8;
 /** Holds the fit near level where there is too little text to show a curve. */
-const DAMPING = 2;
+const DAMPING = 1;
 
 /** The ways a row departs from level: tilt, perspective, sag, and sag that grows down a bottle. */
 const BENDS: { slope(at: Point): number; drop(at: Point): number }[] = [
@@ -32,6 +32,7 @@ const BENDS: { slope(at: Point): number; drop(at: Point): number }[] = [
 
 function slopesAlong(points: Point[]): Slope[] {
   return points.flatMap(([x0, y0], index) => {
+    if (index % (GLYPHS_PER_SLOPE / 2) > 0) return [];
     const [x1, y1] = points[index + GLYPHS_PER_SLOPE] ?? [x0, y0];
     return x1 > x0 ? [{ at: [(x0 + x1) / 2, (y0 + y1) / 2], rise: (y1 - y0) / (x1 - x0) }] : [];
   });

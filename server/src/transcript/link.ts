@@ -1,8 +1,9 @@
 import { disagreeClearly } from './disagreement';
+import { elect } from './elect';
 import { hasDigit, isPrinted, overlapOf, type Overlap, type Pair } from './overlap';
 import { ALONG_SLACK, ROW_SLACK } from './placement';
 import { mean } from './statistics';
-import { elect, type Slot, type Strand } from './strand';
+import type { Slot, Strand } from './strand';
 
 /** Two strands that are the same printed line. */
 export interface Link {

@@ -17,10 +17,13 @@ const SCRAP = { clarity: 0.8, coverage: 0.5 };
 
 const clarity = ({ slots }: Strand) => mean(slots.map(({ confidence }) => confidence));
 
-const imagesOf = (sheet: Sheet) =>
-  new Set(
-    sheet.flatMap(({ slots }) => slots.flatMap(({ votes }) => votes.map(({ image }) => image))),
-  );
+function imagesOf(sheet: Sheet): Set<number> {
+  const images = new Set<number>();
+  for (const { slots } of sheet) {
+    for (const { votes } of slots) for (const { image } of votes) images.add(image);
+  }
+  return images;
+}
 
 function shareAPhoto(a: Sheet, b: Sheet): boolean {
   const images = imagesOf(a);
@@ -71,8 +74,9 @@ function layOver(fixed: Sheet, moving: Sheet) {
   const fitOf = (strand: Strand) => {
     const link = links.find(({ b }) => b === strand);
     if (link?.isInPlace) return link.strength;
+    if (clarity(strand) < SCRAP.clarity) return 0;
     const collision = link ? 1 : Math.max(...fixed.map((other) => coverage(strand, other)));
-    return clarity(strand) < SCRAP.clarity ? 0 : -COLLISION_COST * collision * strand.text.length;
+    return -COLLISION_COST * collision * strand.text.length;
   };
   return { moving, links, fit: sum(moving.map(fitOf)) };
 }

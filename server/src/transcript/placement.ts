@@ -1,18 +1,6 @@
-import { isPrinted } from './overlap';
+import type { Anchor, Spot } from './anchors';
 import { bestBy, mean, sum } from './statistics';
 import type { Strand } from './strand';
-
-interface Spot {
-  strand: Strand;
-  offset: number;
-}
-
-/** The same few characters in two views: probably one spot on the label. */
-interface Anchor {
-  fixed: Spot;
-  moving: Spot;
-  weight: number;
-}
 
 /** What takes one view's flat coordinates to another's. */
 interface Placement {
@@ -21,9 +9,6 @@ interface Placement {
   down: number;
 }
 
-const SEED_LENGTH = 3;
-/** A run of characters that is all over a label says nothing about place. */
-const SEED_MAX_REPEATS = 4;
 const ANCHORS_TRIED = 12;
 const ANCHORS_HEARD = 100;
 const PLACEMENTS_OFFERED = 4;
@@ -32,42 +17,6 @@ const SCALE_TOLERANCE = 0.35;
 // In line heights. Places along a row are the less sure, since a bottle's curve squeezes them.
 export const ROW_SLACK = 0.6;
 export const ALONG_SLACK = 4;
-
-const heaviestFirst = (a: { weight: number }, b: { weight: number }) => b.weight - a.weight;
-
-function seedsOf(strands: Strand[]) {
-  const seeds = new Map<string, Spot[]>();
-  for (const strand of strands) {
-    const slots = strand.slots.filter(isPrinted);
-    const shapes = slots.map(({ shape }) => shape).join('');
-    for (const [at, { offset }] of slots
-      .slice(0, Math.max(1, slots.length + 1 - SEED_LENGTH))
-      .entries()) {
-      const seed = shapes.slice(at, at + SEED_LENGTH);
-      const places = seeds.get(seed) ?? [];
-      if (places.length < SEED_MAX_REPEATS) seeds.set(seed, [...places, { strand, offset }]);
-    }
-  }
-  return seeds;
-}
-
-/** One anchor for each two strands with some text in common, the heaviest first. */
-export function anchorsBetween(fixed: Strand[], moving: Strand[]): Anchor[] {
-  const movingSeeds = seedsOf(moving);
-  const hits = [...seedsOf(fixed)].flatMap(([seed, places]) => {
-    const others = movingSeeds.get(seed) ?? [];
-    const weight = 1 / Math.max(places.length, others.length);
-    return places.flatMap((a) => others.map((b) => ({ a, b, weight })));
-  });
-  // Names recur in several languages, so the rarest seed of each two strands gives their spot.
-  const anchors = new Map(fixed.map((strand) => [strand, new Map<Strand, Anchor>()]));
-  for (const { a, b, weight } of hits.sort(heaviestFirst)) {
-    const own = anchors.get(a.strand);
-    const anchor = own?.get(b.strand) ?? { fixed: a, moving: b, weight: 0 };
-    own?.set(b.strand, { ...anchor, weight: anchor.weight + weight });
-  }
-  return [...anchors.values()].flatMap((own) => [...own.values()]).sort(heaviestFirst);
-}
 
 const levelOf = ({ strand }: Spot) => strand.box.middle;
 const heightOf = ({ strand }: Spot) => strand.box.height;

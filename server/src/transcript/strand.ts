@@ -4,7 +4,6 @@ import { TWIN_CHARACTERS } from '../knowledge/lookAlikes';
 import type { Glyph, PhotoText, TextLine } from '../recognition/types';
 import type { FlatLine } from './flatten';
 import type { Box } from './geometry';
-import { bestBy, sum } from './statistics';
 import type { Fragment } from './types';
 
 /** One view's reading of one printed character. */
@@ -40,8 +39,6 @@ export interface Strand {
 
 /** So many characters before the edge of a bottle are squeezed, and often misread. */
 export const EDGE_GLYPHS = 3;
-/** Away from an edge, readers miss characters more often than they invent them. */
-const ABSENCE_WEIGHT = 0.4;
 
 /** From 1 down towards 0 as a character nears the place where its line is cut off. */
 export const edgeTrust = (distance: number) => Math.min(1, (distance + 1) / (EDGE_GLYPHS + 1));
@@ -51,7 +48,7 @@ const SHAPES = new Map(
     [...twins].map((char) => [char, twins.charAt(0)]),
   ),
 );
-const shapeOf = (text: string) =>
+export const shapeOf = (text: string) =>
   plainPrint(text).replace(/./g, (char) => SHAPES.get(char) ?? char);
 
 export function strandOf(
@@ -75,52 +72,6 @@ export function strandOf(
     };
   });
   return { text: line.text, slots, box };
-}
-
-/** Decides each character by how sure each view is of it and how squarely the view faces it. */
-export function elect(ballots: Pick<Slot, 'votes' | 'offset'>[], box: Box): Strand {
-  const cast = ballots.flatMap(({ votes }, at) => votes.map((vote) => ({ ...vote, at })));
-  const weighed = cast.map((vote) => {
-    const own = cast.filter(({ line }) => line === vote.line).map(({ at }) => at);
-    const toCut = Math.min(
-      own.includes(0) ? Infinity : vote.index,
-      own.includes(ballots.length - 1) ? Infinity : own.length - 1 - vote.index,
-    );
-    const weight = vote.glyph.confidence ** 3 * vote.breadth * edgeTrust(toCut);
-    return {
-      ...vote,
-      weight,
-      isAtEdge: toCut < EDGE_GLYPHS,
-      nextAt: own[vote.index + 1] ?? vote.at,
-    };
-  });
-  const weightOf = (votes: typeof weighed) => sum(votes.map(({ weight }) => weight));
-
-  const slots = ballots.map(({ votes, offset }, at) => {
-    const here = weighed.filter((vote) => vote.at === at);
-    const backers = (char: string) => here.filter(({ glyph }) => glyph.char === char);
-    const char =
-      bestBy(
-        here.map(({ glyph }) => glyph.char),
-        (read) => weightOf(backers(read)),
-      ) ?? '';
-    const skipping = weighed.filter((vote) => vote.at < at && vote.nextAt > at);
-    const absence = weightOf(skipping) * (here.every((vote) => vote.isAtEdge) ? 1 : ABSENCE_WEIGHT);
-    return {
-      votes,
-      offset,
-      char,
-      shape: shapeOf(char),
-      confidence: Math.max(...backers(char).map(({ glyph }) => glyph.confidence)),
-      isOutvoted: absence > weightOf(here),
-    };
-  });
-  // A space that an outvoted character leaves stranded goes with it.
-  const kept = slots.filter((slot) => !slot.isOutvoted);
-  for (const [at, slot] of kept.entries()) {
-    slot.isOutvoted = slot.char === ' ' && kept[at - 1]?.char === ' ';
-  }
-  return { text: slots.map((slot) => (slot.isOutvoted ? '' : slot.char)).join(''), slots, box };
 }
 
 export function fragmentsOf({ slots }: Strand): Fragment[] {
