@@ -1,6 +1,7 @@
+import { anchorsBetween } from './anchors';
 import { sharedWidth } from './geometry';
 import { joined, linkBetween, type Link } from './link';
-import { anchorsBetween, likelyPlacements, moved, placementBelow, ROW_SLACK } from './placement';
+import { likelyPlacements, moved, placementBelow, ROW_SLACK } from './placement';
 import { bestBy, mean, sum } from './statistics';
 import type { Strand } from './strand';
 
