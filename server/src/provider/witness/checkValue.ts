@@ -21,9 +21,6 @@ export function valueIn(content: LabelContent, field: Field): string | null {
   return content.quantity === null ? null : sizeText(content.quantity, content.unit);
 }
 
-/** With these doubts our reader has only guessed which piece of print is the field. */
-const GUESSES: (DoubtReason | undefined)[] = ['noCaption', 'severalCandidates'];
-
 /** What the built-in reader makes of a value: its place, and the readings that stand against it. */
 function askPrint(
   field: Field,
@@ -42,11 +39,10 @@ function askPrint(
   }
 
   const print = findOnPhoto(transcript, kind, value);
-  const isSeen = agrees(print?.reading);
   return {
     place: print?.place ?? own.place,
-    isSeen,
-    rivals: isSeen && GUESSES.includes(own.doubt) ? [] : against([ownValue, print?.reading]),
+    isSeen: agrees(print?.reading),
+    rivals: against([ownValue, print?.reading]),
     otherViews: against(otherViews),
     // Rightly copied, but captioned as something else, such as the date of manufacture.
     isDecoy: reading?.metadata.some((item) => agrees(item.value)),

@@ -21,16 +21,18 @@ const CHECKED_AS: Partial<Record<Field, ValueKind>> = {
 
 const fieldOf = (key: ReplyField): Field => (key === 'unit' ? 'quantity' : key);
 
-/** Where the model found nothing, our own reading is offered but not filled in. */
-function evidenceForNull(field: Field, { reading }: Testimony): FieldEvidence {
+/** The built-in reader's readings, to offer where the model has none or doubts its own. */
+function ownReadings(field: Field, value: string | null, { reading }: Testimony): FieldEvidence {
   const ownValue = reading && valueIn(reading, field);
-  if (!ownValue) return { doubt: 'notFound' };
-  return { doubt: 'notFound', place: reading.evidence?.[field]?.place, alternatives: [ownValue] };
+  if (!ownValue) return {};
+  const { place, alternatives = [] } = reading.evidence?.[field] ?? {};
+  return { place, alternatives: [ownValue, ...alternatives].filter((other) => other !== value) };
 }
 
 function witnessField(field: Field, answer: LabelReading, testimony: Testimony): FieldEvidence {
   const value = valueIn(answer, field);
-  if (value === null) return evidenceForNull(field, testimony);
+  const offers = ownReadings(field, value, testimony);
+  if (value === null) return { doubt: 'notFound', ...offers };
   const kind = CHECKED_AS[field];
   const checked = kind
     ? checkValue(field, kind, value, testimony)
@@ -40,7 +42,7 @@ function witnessField(field: Field, answer: LabelReading, testimony: Testimony):
     : closestSpan(value, answer.rawText);
   const modelDoubts = answer.uncertain.some((key) => fieldOf(key) === field);
   return {
-    ...(modelDoubts && { doubt: 'readerUnsure' }),
+    ...(modelDoubts && { doubt: 'readerUnsure', ...offers }),
     ...checked,
     spans: span && [{ start: span.start, end: span.end }],
   };

@@ -88,6 +88,12 @@ test('flags the date of manufacture on a label that shows no expiry', async () =
   assert.deepEqual(reading.uncertain, ['expirationRaw']);
 });
 
+test('flags the earlier of two dates that only symbols tell apart', async () => {
+  const rows = rowsWith(/^(Mfg|Exp)\. /, '');
+  const reading = await witnessed({ expirationRaw: '2023-04' }, { rows });
+  assert.deepEqual(verdictOn(reading, 'expirationRaw'), ['readersDisagree', ['2026-03']]);
+});
+
 test('takes another spelling of the same value as agreement', async () => {
   const changes = { catalogNumber: 'S9888', lotNumber: 'slcd 1234', expirationRaw: 'MAR 2026' };
   assert.deepEqual((await witnessed(changes)).uncertain, []);
@@ -108,6 +114,11 @@ test('flags every code, date and size when no print can be made out', async () =
 test("keeps the model's own doubt about an agreed value", async () => {
   const { uncertain, evidence } = await witnessed({ uncertain: ['lotNumber'] });
   assert.deepEqual([uncertain, evidence.lotNumber.doubt], [['lotNumber'], 'readerUnsure']);
+});
+
+test('offers its own reading of a name that the model doubts', async () => {
+  const reading = await witnessed({ reagentName: 'Sodium chlorite', uncertain: ['reagentName'] });
+  assert.deepEqual(verdictOn(reading, 'reagentName'), ['readerUnsure', ['Sodium chloride']]);
 });
 
 test('offers its own reading where the model has none, without filling it in', async () => {
