@@ -23,12 +23,16 @@ const MAX_REMOTENESS = 0.7;
 const others = (label: string, ...values: (string | undefined)[]): MetadataEntry[] =>
   values.flatMap((value) => (value ? { kind: 'other', label, value } : []));
 
-/** The check digit can vouch for a view that was outvoted. */
-function casNumbersOf(text: string, lines: WholeLine[]): string[] {
+function casEntries(text: string, lines: WholeLine[]): MetadataEntry[] {
   const found = casNumbersIn(text);
-  if (found.length > 0) return found;
+  // The check digit can vouch for a view that was outvoted.
   const views = lines.flatMap(({ fragments }) => fragments.map(({ line }) => line.text));
-  return views.filter((view) => view.includes('CAS')).flatMap(casNumbersIn);
+  const numbers =
+    found.length > 0 ? found : views.filter((view) => view.includes('CAS')).flatMap(casNumbersIn);
+  // A mixture lists each ingredient with its number in brackets.
+  return numbers.flatMap((number) =>
+    others(text.includes(`(${number})`) ? 'Ingredient CAS number' : 'CAS number', number),
+  );
 }
 
 function withoutRepeats(entries: MetadataEntry[]): MetadataEntry[] {
@@ -56,10 +60,7 @@ export function findMetadata(label: Label, chosen: Chosen): MetadataEntry[] {
   const printsMade = dates.some((date) => date.label === MANUFACTURE_DATE);
 
   return withoutRepeats([
-    ...others(
-      'CAS number',
-      ...casNumbersOf(label.rawText, label.lines).filter((cas) => !codes.includes(cas)),
-    ),
+    ...casEntries(text, label.lines).filter(({ value }) => !codes.includes(value)),
     ...others('Purity', purity),
     ...others('Concentration', concentration),
     ...others('Storage', storageIn(text)),

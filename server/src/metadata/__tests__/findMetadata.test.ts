@@ -22,6 +22,7 @@ function ignores(...texts) {
 describe('a CAS number', () => {
   reads({
     'CAS-No:7647-14-5\n[7647-14-5]': 'CAS number: 7647-14-5',
+    'Contains: Boric acid (10043-35-3)': 'Ingredient CAS number: 10043-35-3',
     'CAS RN 7647-l4-S': 'CAS number: 7647-14-5',
     'CAS 1OO43.353': 'CAS number: 10043-35-3',
     'CAS No.  : 50-81-7  EC 200-066-2': 'CAS number: 50-81-7',
