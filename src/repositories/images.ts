@@ -12,3 +12,21 @@ export async function listPhotoFiles(sql: Sql): Promise<string[]> {
   );
   return all?.names?.split(',') ?? [];
 }
+
+export async function insertImage(sql: Sql, image: ScanImage) {
+  const { id, scanId, localUri, thumbnailUri, order, width, height, sizeBytes } = image;
+  await sql.run(
+    `INSERT INTO scan_images (id, scanId, localUri, thumbnailUri, "order", width, height, sizeBytes)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, scanId, localUri, thumbnailUri, order, width, height, sizeBytes],
+  );
+}
+
+/** The images after it move up, so that the order has no gap. */
+export async function deleteImage(sql: Sql, { id, scanId, order }: ScanImage) {
+  await sql.run('DELETE FROM scan_images WHERE id = ?', [id]);
+  await sql.run('UPDATE scan_images SET "order" = "order" - 1 WHERE scanId = ? AND "order" > ?', [
+    scanId,
+    order,
+  ]);
+}
