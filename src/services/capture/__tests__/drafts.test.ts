@@ -86,6 +86,7 @@ test('photos chosen while Android closed the app join the draft they were meant 
 
   const restarted = await testServices(services);
   expect(await resumePick(restarted)).toBe(DRAFT.id);
+  await sweepFiles(restarted);
   expect(await photosOf(restarted)).toEqual(['a', 'b', 'c']);
 });
 
