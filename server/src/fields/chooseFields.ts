@@ -11,7 +11,7 @@ import { makerCandidates } from './maker/makerCandidates';
 import type { Mention } from './maker/mentions';
 import { nameCandidates } from './name/nameCandidates';
 import { settle } from './settle';
-import { sizeCandidates } from './sizeCandidates';
+import { sizeCandidates } from './size/sizeCandidates';
 
 export interface ChosenFields {
   fields: Record<Field, Candidate | undefined>;

@@ -12,8 +12,8 @@ const WEIGHTS = {
   caption: 6,
   otherCaption: -7,
   barcode: 5,
-  fullYear: 1.6,
-  standsAlone: 1.2,
+  fullYear: 2.1,
+  standsAlone: 1,
   /** Of two dates marked only by symbols, the later is the expiry and the earlier the making. */
   laterOfTwo: 1.5,
   earlierOfTwo: -2.5,
@@ -22,22 +22,32 @@ const WEIGHTS = {
   remote: -5,
 };
 const NEEDED_CONFIDENCE = 0.85;
+const LATEST_PLAUSIBLE_DAY = '2060';
 
 interface PrintedDate extends Excerpt {
+  text: string;
   reading: DateReading;
 }
 
+/** Undoes the usual misreadings in a date ("2O25", "0CT", "10.06,2030"), index for index. */
+const legible = (text: string) =>
+  text
+    .replace(/(?<![a-z])O(?=\d)|(?<=\d)O(?![a-z])/gi, '0')
+    .replace(/0(?=ct)|(?<=n)0(?=v)/gi, 'O')
+    .replace(/(?<=\.\d\d),(?=\d)|(?<=\b\d\d),(?=\d\d\.|20\d\d\b)/g, '.');
+
 function datesOn(label: Label): PrintedDate[] {
   const dates = label.lines.flatMap((line) =>
-    findPrintedDates(line.text).map((date) => ({ line, ...date })),
+    findPrintedDates(legible(line.text)).map((date) => ({ line, ...date })),
   );
   // After its caption, a date may be too bare or too damaged to be found by its form alone.
   const captioned = label.slots.flatMap((slot) => {
     const [text] =
       /^(?:\p{L}{3}[ ./-]?)?\d[\w./-]{2,}\d|^\p{L}{3}[ ./-]?\d\d\b/u.exec(textOf(slot)) ?? [];
     if (!text || slot.caption.kind !== 'expiry' || slot.strength < 0.7) return [];
-    const date = { ...slot, end: slot.start + text.length, reading: readPrintedDate(text) };
-    return dates.some((other) => sharePrint(other, date)) ? [] : [date];
+    const date = { ...slot, text, end: slot.start + text.length, reading: readPrintedDate(text) };
+    const isDateLike = date.reading.kind !== 'none' || /\D|20\d\d/.test(text);
+    return isDateLike && !dates.some((other) => sharePrint(other, date)) ? [date] : [];
   });
   return [...dates, ...captioned];
 }
@@ -50,7 +60,10 @@ const dayOf = ({ reading }: PrintedDate) =>
       : undefined;
 
 function doubtAbout(label: Label, date: PrintedDate, caption: number): Candidate['doubt'] {
-  if (!dayOf(date)) return 'unusualShape';
+  const day = dayOf(date);
+  if (!day || day > LATEST_PLAUSIBLE_DAY || /^ ?[,.:/-] ?\d/.test(date.line.text.slice(date.end)))
+    return 'unusualShape';
+  if (date.text !== textOf(date)) return 'lookAlike';
   if (mayBeCutOff(label, date)) return 'cutOff';
   if (isFaint(date, NEEDED_CONFIDENCE)) return 'faint';
   return caption < 0.6 ? 'noCaption' : undefined;
@@ -58,19 +71,23 @@ function doubtAbout(label: Label, date: PrintedDate, caption: number): Candidate
 
 export function expiryCandidates(label: Label, claims: BarcodeClaim[]): Candidate[] {
   const dates = datesOn(label);
-  const hasFullYear = (date: PrintedDate) => /(?:19|20)\d\d|\p{L}{3}/u.test(textOf(date));
+  const hasFullYear = (date: PrintedDate) => /(?:19|20)\d\d|\p{L}{3}/u.test(date.text);
   const days = dates
     .filter((date) => hasFullYear(date) && date.line.remoteness < 0.5)
     .flatMap((date) => dayOf(date) ?? []);
 
   return dates.map((date) => {
-    const [value, day] = [textOf(date), dayOf(date)];
+    const [value, day] = [date.text, dayOf(date)];
     const captions = captionsOn(label, date, ['expiry']);
     const score = weigh(WEIGHTS, {
       ...captions,
       barcode: barcodeVerdict('expirationRaw', value, claims).agrees,
       fullYear: hasFullYear(date),
-      standsAlone: ramp(date.line.text.replace(value, '').replace(/\P{L}/gu, '').length, 12, 3),
+      standsAlone: ramp(
+        date.line.text.replace(textOf(date), '').replace(/\P{L}/gu, '').length,
+        12,
+        3,
+      ),
       laterOfTwo: days.some((other) => day && other < day),
       earlierOfTwo: days.some((other) => day && other > day),
       notInCalendar: !day,

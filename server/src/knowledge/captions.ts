@@ -16,8 +16,8 @@ const onlyDated = (stems: string) =>
  */
 export const CAPTIONS = {
   lot: [
-    ...numbered('Lot, Batch, Charge, Chargen, Lote, Lotto, Parti, Partij, Kit lot, Master lot'),
-    ...onlyNumbered('Control, Bat, Seri'),
+    ...numbered('Lot, Batch, Charge, Chargen, Lote, Lotto, Parti, Partij, Kit lot, Control'),
+    ...onlyNumbered('Bat, Seri'),
     ...phrases(`
       B.No, BN, L/N, L.No, Ch.-B., Ch.-Nr., Chargenbezeichnung, Los-Nr., N° de lot, No de lot
       Numéro de lot, No de lote, Número de lote, Partida, Partita, Nr serii, Numer serii, Seria
@@ -100,9 +100,23 @@ export const CAPTIONS = {
     ...phrases(`
       CAS RN, ISO, DIN, ASTM, REACH, MW, FW, Mol. wt, Molecular weight, Formula, P.O. Box, Box
       Room, Suite, CEP, CNPJ, CRQ, GB/T, HG/T, ГОСТ, Version, Telephone, Emergency, pH, Lot analysis
-      Actual lot analysis, Batch analysis, Lot specific, Batch values, Analysis of lot, Per lot
-      Exp. date marked, 电话, 传真, 邮编, 分子量, 分子式, 执行标准`),
+      Actual lot analysis, Batch analysis, Lot specific, Batch values, Analysis of lot, Gross, Gross wt, Gross weight, Tare, Tare wt
+       电话, 传真, 邮编, 分子量, 分子式, 执行标准`),
   ],
 } satisfies Record<string, string[]>;
 
 export type CaptionKind = keyof typeof CAPTIONS;
+
+/** Captions so common that a word one letter away, in a caption's place, is taken for them. */
+export const COMMONEST_CAPTIONS: [string, CaptionKind][] = [
+  ['Lot', 'lot'],
+  ['Batch', 'lot'],
+  ['REF', 'catalog'],
+  ['Cat', 'catalog'],
+  ['Art', 'catalog'],
+  ['Prod', 'catalog'],
+  ['Exp', 'expiry'],
+  ['Mfg', 'made'],
+  ['Qty', 'size'],
+  ['PCode', 'batchCode'],
+];

@@ -12,3 +12,9 @@ export const SIMILAR_CHARACTERS = [
   '7T',
   '4A',
 ];
+
+/** The same for the letters of words, in either case. */
+export const SIMILAR_LETTERS = ['aceo0', 'hmnuw', 'vy', 'gq'];
+
+/** Letters so narrow that blurred print swaps them or loses them altogether. */
+export const THIN_LETTERS = 'fijlrt1';

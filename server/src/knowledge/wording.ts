@@ -8,7 +8,7 @@ export const WORDING = {
     USP, IP, NF, JP, FCC, DAB, PA, PRS, QP, RPE, Ph. Eur., Reag, Reag. Ph. Eur., Reag. ISO, HPLC
     HPLC grade, LC-MS, Gradient grade, Analytical reagent, Analytical reagents, Analytical grade
     Analytical reagent grade, Analytical, Laboratory reagent, Laboratory reagents, Lab reagent
-    Laboratory chemicals, Laboratory grade, Lab grade, Fine chemicals, Reagent grade, Guaranteed reagent
+    Laboratory chemicals, Laboratory grade, Lab grade, Reagents & fine chemicals, Reagent grade, Guaranteed reagent
     General purpose reagent, Technical, Technical grade, Tech grade, Food grade, Pharma grade
     Special grade, Extra pure, Extrapure, Pure, Purified, Ultra pure, High purity, Puriss, Purum, Pract
     For analysis, For synthesis, For HPLC, For microscopy, For microbiology, For bacteriology
@@ -31,7 +31,7 @@ export const WORDING = {
     Keep, Rinse, Dispose, Precautionary, First aid, Safety, Nocif, Nocivo, Provoque, Provoca
     Verursacht, Verschlucken, Giftig, Tóxico, Toxique, Inflamable, GHS, Symbol, Store, Storage, Stored
     Stockage, Lagerung, Lagern, Conserver, Conservar, Almacenar, Protect from, Sunlight, Sonnenlicht
-    Nicht, Do not, Not for, Use only, For research, Research use, Laboratory use, In vitro, For use
+    Nicht, Do not, Not for, Use only, For research, Research use, Laboratory use, In vitro, For use, Only
     Made in, Product of, Hecho en, Country of origin, Contains, Contient, Contiene, Enthält, Directions
     Instructions, Ingredients, Composition, Suspend, Dissolve, Autoclave, Shake well, Specification
     Specifications, Maximum limits, Impurities, Heavy metals, Insoluble, Residue, Loss on drying

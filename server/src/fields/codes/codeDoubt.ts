@@ -3,7 +3,7 @@ import type { Label } from '../label/label';
 import { isFaint, mayBeCutOff } from '../label/legibility';
 import { packSuffixOf } from './packSuffix';
 import type { PrintedCode } from './printedCodes';
-import { fitsShape, runnerUpReadings, twinReadings } from './readings';
+import { digitsIn, fitsShape, runnerUpReadings, twinReadings } from './readings';
 
 interface CodeReading {
   kind: 'lot' | 'catalog';
@@ -27,7 +27,11 @@ export function codeDoubt(
 
   const hasShape = fitsShape(value, shapes);
   const suffix = packSuffixOf(value);
-  const alternatives = [...runnerUpReadings(code), ...twinReadings(value, shapes)].filter(
+  // Makers keep O and I out of catalog numbers, so there only a letter is suspect.
+  const twins = twinReadings(value).filter(
+    (twin) => kind === 'lot' || digitsIn(twin) > digitsIn(value),
+  );
+  const alternatives = [...runnerUpReadings(code), ...twins].filter(
     (reading) => packSuffixOf(reading) === suffix && (!hasShape || fitsShape(reading, shapes)),
   );
   if (mayBeCutOff(label, code)) return { doubt: 'cutOff', alternatives };

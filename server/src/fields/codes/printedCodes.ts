@@ -2,7 +2,7 @@ import { findPrintedDates } from '@/core/expiry';
 import { findPrintedSizes } from '@/core/quantity';
 
 import { NOT_A_CODE, NUMBERS_IN_CONTEXT } from '../../knowledge/decoys';
-import type { Excerpt, LabelLine } from '../label/excerpt';
+import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { blanked, covers, overlaps, spansOf } from '../wording/spans';
 
@@ -23,8 +23,8 @@ const MOST_GROUPS = 4;
 
 function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
   // A letter pair such as "BN" or "UN" may be a caption or the start of a code.
-  const clear = captions.filter(
-    (c) => c.line === line && (c.certainty > 0.8 || !/^-?\w/.test(line.text.slice(c.end))),
+  const clear = onLine(line, captions).filter(
+    ({ certainty, end }) => certainty > 0.8 || !/^-?\w/.test(line.text.slice(end)),
   );
   const rest = blanked(line.text, clear);
   const [sizes, dates] = [findPrintedSizes(rest), findPrintedDates(rest)];

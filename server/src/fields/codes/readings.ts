@@ -1,10 +1,13 @@
 import { SIMILAR_CHARACTERS, TWIN_CHARACTERS } from '../../knowledge/lookAlikes';
 import type { Excerpt } from '../label/excerpt';
 import { clearestSighting } from '../label/legibility';
+import { spansOf } from '../wording/spans';
 
 /** A runner-up that the model gives this much belief is worth offering. */
 const LIKELY_RUNNER_UP = 0.04;
 const LONGEST_CODE = 24;
+/** A twin where letters meet digits or between marks, a lone leading zero, or a stray small letter. */
+const OPEN_TWIN = /(?<=[A-Z])[01]|[01](?=[A-Z])|(?<=\d)[OI]|[OI](?=\d)|\b[0OI]\b|^0(?=[1-9])|[ol]/g;
 
 const replaced = (text: string, index: number, char: string) =>
   text.slice(0, index) + char + text.slice(index + 1);
@@ -25,6 +28,8 @@ function swapsAt(code: string, index: number, groups: string[]): string[] {
 const oneSwapFrom = (code: string, groups: string[]) =>
   [...code].flatMap((_, index) => swapsAt(code, index, groups));
 
+export const digitsIn = (code: string) => code.replace(/\D/g, '').length;
+
 export const fitsShape = (code: string, shapes: RegExp[]) =>
   shapes.some((shape) => shape.test(code.toUpperCase()));
 
@@ -39,20 +44,9 @@ export function readingThatFits(code: string, shapes: RegExp[]): string | undefi
   );
 }
 
-/**
- * Readings with a twin character swapped, where the code gives no way to tell: the maker's shape
- * allows both, or the character stands where letters meet digits.
- */
-export function twinReadings(code: string, shapes: RegExp[]): string[] {
-  if (fitsShape(code, shapes) && /^\d+$/.test(code)) return [];
-  const readings = [...code].flatMap((char, index) => {
-    const neighbours = code.charAt(index - 1) + code.charAt(index + 1);
-    const isOpen = (/\d/.test(char) ? /[A-Z]/i : /\d/).test(neighbours) || /[ol]/.test(char);
-    return isOpen ? swapsAt(code, index, TWIN_CHARACTERS) : [];
-  });
-  return fitsShape(code, shapes)
-    ? readings.filter((reading) => fitsShape(reading, shapes))
-    : readings;
+/** Readings with a twin character swapped, where nothing in the code tells which it is. */
+export function twinReadings(code: string): string[] {
+  return spansOf(OPEN_TWIN, code).flatMap(({ start }) => swapsAt(code, start, TWIN_CHARACTERS));
 }
 
 /** Readings with one character swapped for the model's second choice, likeliest first. */

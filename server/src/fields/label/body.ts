@@ -39,11 +39,12 @@ const centreOf = ({ line: { corners } }: FlatLine): Point => [
 
 /** How far each line lies from the label's body: the most text near the middle of the photo. */
 export function remotenessOn({ width, height }: PhotoText, sheets: FlatLine[][]) {
-  const weightOf = (flat: FlatLine) => {
+  const offCentre = (flat: FlatLine) => {
     const [x, y] = centreOf(flat);
-    const offCentre = Math.hypot(x / width - 0.5, y / height - 0.5);
-    return Math.sqrt(flat.line.text.length) * (0.05 + ramp(offCentre, 0.45, 0.1));
+    return Math.hypot(x / width - 0.5, y / height - 0.5);
   };
+  const weightOf = (flat: FlatLine) =>
+    Math.sqrt(flat.line.text.length) * (0.05 + ramp(offCentre(flat), 0.45, 0.1));
   const body = bestBy(sheets.flatMap(clustersOf), (cluster) => sum(cluster.map(weightOf))) ?? [];
   const bodySheet = sheets.find((sheet) => sheet.some((flat) => body.includes(flat)));
   const corners = body.flatMap(({ line }) => line.corners);
@@ -54,8 +55,9 @@ export function remotenessOn({ width, height }: PhotoText, sheets: FlatLine[][])
   return (flat: FlatLine): number => {
     const [x, y] = centreOf(flat);
     const outside = Math.hypot(Math.max(left - x, x - right, 0), Math.max(top - y, y - bottom, 0));
-    const distance = outside / Math.max(right - left, bottom - top, 1);
-    if (bodySheet?.includes(flat)) return ramp(distance, 0.1, 0.8);
+    const distance = outside / Math.max(right - left, bottom - top, (width + height) / 4);
+    if (bodySheet?.includes(flat))
+      return ramp(distance, 0.1, 0.8) * ramp(offCentre(flat), 0.15, 0.45);
     return Math.max(CROSSWISE, ramp(distance, 0, 0.3));
   };
 }

@@ -1,7 +1,9 @@
-import { CAPTIONS, type CaptionKind } from '../../knowledge/captions';
+import { CAPTIONS, COMMONEST_CAPTIONS, type CaptionKind } from '../../knowledge/captions';
 import { byHeading, phraseFinder } from '../wording/phraseFinder';
-import { overlaps, spansOf } from '../wording/spans';
-import type { Excerpt, LabelLine } from './excerpt';
+import { bonesOf } from '../wording/skeleton';
+import { blanked, spansOf } from '../wording/spans';
+import { nearestTo, trieOf } from '../wording/trie';
+import { textOf, type Excerpt, type LabelLine } from './excerpt';
 
 export interface Caption extends Excerpt {
   kind: CaptionKind;
@@ -9,19 +11,33 @@ export interface Caption extends Excerpt {
   certainty: number;
 }
 
-const findListed = phraseFinder(byHeading(CAPTIONS));
+const CERTAINTY = { terse: 0.8, damaged: 0.55, lostPerSlip: 0.15 };
+/** A short word where a caption would stand: before a mark or a code, or alone as in a box. */
+const CAPTION_PLACE =
+  /(?<![\w.-])[A-Za-z][A-Za-z0]{1,4}(?=\.? ?(?:[#:]|No\b))|(?<=^\W?)[A-Za-z][A-Za-z0]{1,4}(?=[.\]]? [A-Z]{0,4}\d\S{3})|(?<=^\W?)[A-Z1][A-Za-z0]?[A-Z](?=\W?$)/g;
 
-/** The commonest captions are too short for the usual tolerance, so their slips are spelled out. */
-const DAMAGED: [CaptionKind, RegExp][] = [
-  ['lot', /(?:\b(?:[L1I][aceuno0]?[t1lf]|L[o0][a-z]?|[a-z]ot)|^o?t) ?(?:[#:]|No\b)/gi],
-  ['lot', /\b(?:B[a-z]tch|Ba[a-z]?ch|Bat[a-z]?h|Batc[a-z]?|[^lmwcp ]?atch)\b(?= ?[#:.])/gi],
-  ['lot', /^(?:[LI[]?[O0]T|L[O0CDQ][TI1]?)(?= |$)/g],
-  ['catalog', /^(?:[A-Z]?EF|RE[A-Z]?|R[A-Z]F|C?a[tl]\.)(?= |$)/g],
-  ['expiry', /\b(?:[a-z]?xp|E[a-z]p|Ex[a-z]?)(?= ?[.:])/gi],
-  ['batchCode', /\bP[CO0]{1,2}[a-z]?de\b/gi],
-];
-const DAMAGED_CERTAINTY = 0.65;
-const CERTAINTY_LOST_PER_SLIP = 0.15;
+const findListed = phraseFinder(byHeading(CAPTIONS));
+const commonest = trieOf(COMMONEST_CAPTIONS.map(([word, kind]) => [bonesOf(word), kind]));
+
+function listedCaptions(line: LabelLine): Caption[] {
+  return findListed(line.text).map(({ meaning, length, slips, start, end }) => {
+    const isTerse = length <= 2 && !/^[^ -~]|^.{2,4} ?[:#]/.test(line.text.slice(start));
+    const certainty = (isTerse ? CERTAINTY.terse : 1) - CERTAINTY.lostPerSlip * slips;
+    return { line, start, end, kind: meaning, certainty };
+  });
+}
+
+/** The commonest captions are too short to be allowed a slip just anywhere. */
+function damagedCaptions(line: LabelLine, listed: Caption[]): Caption[] {
+  const rest = blanked(
+    line.text,
+    listed.filter(({ kind }) => kind !== 'perhapsCatalog'),
+  );
+  return spansOf(CAPTION_PLACE, rest).flatMap((span) => {
+    const [kind] = nearestTo(commonest, bonesOf(textOf({ line, ...span })), 1);
+    return kind ? { line, ...span, kind, certainty: CERTAINTY.damaged } : [];
+  });
+}
 
 /** In "after the EXP date marked on the foil", the words caption nothing. */
 const isInSentence = ({ line, end }: Excerpt) =>
@@ -29,20 +45,10 @@ const isInSentence = ({ line, end }: Excerpt) =>
 
 /** The captions in a line, from left to right. */
 export function findCaptions(line: LabelLine): Caption[] {
-  const captions = findListed(line.text).map(({ meaning, length, slips, start, end }) => {
-    const isTerse = length <= 2 && !/^[^ -~]|^.{2,4} ?[:#]/.test(line.text.slice(start));
-    const certainty = (isTerse ? 0.8 : 1) - CERTAINTY_LOST_PER_SLIP * slips;
-    return { line, start, end, kind: meaning, certainty };
-  });
-  for (const [kind, pattern] of DAMAGED) {
-    for (const span of spansOf(pattern, line.text)) {
-      if (captions.some((caption) => overlaps(caption, span) && caption.start <= span.start))
-        continue;
-      captions.push({ line, ...span, kind, certainty: DAMAGED_CERTAINTY });
-    }
-  }
-  return captions
-    .sort((a, b) => a.start - b.start)
-    .filter((caption, index, all) => caption.start >= (all[index - 1]?.end ?? 0))
-    .filter((caption) => !isInSentence(caption));
+  const listed = listedCaptions(line);
+  // A bare "No." heads a catalog number only at the start of its line, not in "Agar No. 2".
+  const isBare = (caption: Caption) => caption.kind === 'perhapsCatalog' && caption.start > 2;
+  return [...listed, ...damagedCaptions(line, listed)]
+    .filter((caption) => !isInSentence(caption) && !isBare(caption))
+    .sort((a, b) => a.start - b.start);
 }

@@ -6,7 +6,7 @@ import type { Fragment, WholeLine } from '../../transcript/types';
 import { overlaps } from '../wording/spans';
 
 /** A fragment laid flat. Only boxes of one sheet (a photo and a direction of print) compare. */
-export interface FlatFragment extends Fragment, FlatLine {
+interface FlatFragment extends Fragment, FlatLine {
   sheet: FlatLine[];
 }
 
@@ -26,6 +26,9 @@ export interface Excerpt extends Span {
 export const textOf = ({ line, start, end }: Excerpt) => line.text.slice(start, end);
 
 export const wholeOf = (line: LabelLine): Excerpt => ({ line, start: 0, end: line.text.length });
+
+export const onLine = <T extends Excerpt>(line: LabelLine, excerpts: T[]) =>
+  excerpts.filter((excerpt) => excerpt.line === line);
 
 export const sharePrint = (a: Excerpt, b: Excerpt) => a.line === b.line && overlaps(a, b);
 

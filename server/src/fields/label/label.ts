@@ -19,7 +19,7 @@ export interface Label extends Transcript {
 }
 
 /** A translation of the caption or a misread symbol may stand before the value. */
-const MAY_PRECEDE_VALUE = /^\D{0,12}$/;
+const MAY_PRECEDE_VALUE = /^\D{0,20}$/;
 
 const findWording = phraseFinder(byHeading(WORDING));
 

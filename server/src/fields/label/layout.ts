@@ -1,6 +1,6 @@
-import type { PhotoText } from '../../recognition/types';
+import type { Glyph, PhotoText } from '../../recognition/types';
 import { flatten, type FlatLine } from '../../transcript/flatten';
-import { mean, sum } from '../../transcript/statistics';
+import { sum } from '../../transcript/statistics';
 import type { Transcript } from '../../transcript/types';
 import { remotenessOn } from './body';
 import type { LabelLine } from './excerpt';
@@ -14,11 +14,17 @@ function usualWidth(char: string): number {
   return /[A-Zmw%]/.test(char) ? 0.58 : 0.47;
 }
 
+/** The usual distance from the first of these characters to the last, in line heights. */
+export function usualSpan(glyphs: Glyph[]): number {
+  const widths = glyphs.map(({ char }) => usualWidth(char));
+  return (sum(widths.slice(1)) + sum(widths.slice(0, -1))) / 2;
+}
+
 /** A detected line's height is coarse, so the width of its characters has an equal say. */
 function printSize({ line, offsets }: FlatLine): number {
   if (offsets.length < 4) return line.height;
-  const widths = [...line.text].map(usualWidth);
-  const byWidth = (Math.max(...offsets) - Math.min(...offsets)) / (sum(widths) - mean(widths));
+
+  const byWidth = (Math.max(...offsets) - Math.min(...offsets)) / usualSpan(line.glyphs);
   return Math.sqrt(line.height * Math.min(byWidth, 1.5 * line.height));
 }
 

@@ -3,11 +3,13 @@ import { sightingsOf, type Sighting } from '../../transcript/places';
 import { bestBy, mean } from '../../transcript/statistics';
 import { textOf, type Excerpt } from './excerpt';
 import type { Label } from './label';
+import { usualSpan } from './layout';
 
 /** Lines lower than this, in pixels, are misread even when the model feels sure. */
 const SMALLEST_SAFE_HEIGHT = 13;
-/** Print this much narrower than it is high has turned away around a bottle. */
-const FORESHORTENED_PITCH = 0.24;
+/** Print whose last characters are this much narrower than the rest is turning round a bottle. */
+const FORESHORTENED = 0.6;
+const END_GLYPHS = 4;
 
 const printed = (glyphs: Glyph[]) => glyphs.filter(({ char }) => char !== ' ');
 const confidences = ({ glyphs }: Sighting) => printed(glyphs).map(({ confidence }) => confidence);
@@ -39,16 +41,21 @@ export function isFaint({ line, start, end }: Excerpt, needed: number): boolean 
   return false;
 }
 
+function pitchOf(glyphs: Glyph[]): number {
+  const [[x0, y0] = [0, 0], [x1, y1] = [0, 0]] = [glyphs[0]?.at, glyphs.at(-1)?.at];
+  return Math.hypot(x1 - x0, y1 - y0) / usualSpan(glyphs);
+}
+
 /** Whether the print may go on, past the photo's edge or around the bottle, in every view. */
 export function mayBeCutOff({ photos }: Label, excerpt: Excerpt): boolean {
   return wholeSightings(excerpt).every(({ image, line, glyphs }) => {
     const { width = 0, height = 0 } = photos[image] ?? {};
-    return [line.glyphs, line.glyphs.toReversed()].some(([last, , thirdLast]) => {
-      if (!last || !glyphs.includes(last)) return false;
-      const [x, y] = last.at;
-      const pitch = thirdLast ? Math.hypot(x - thirdLast.at[0], y - thirdLast.at[1]) / 2 : Infinity;
-      const margin = Math.min(x, y, width - x, height - y);
-      return margin < 0.7 * line.height || pitch < FORESHORTENED_PITCH * line.height;
+    return [line.glyphs, line.glyphs.toReversed()].some((inwards) => {
+      const [outermost] = inwards;
+      if (!outermost || !glyphs.includes(outermost)) return false;
+      const [x, y] = outermost.at;
+      const isAtEdge = Math.min(x, y, width - x, height - y) < 0.7 * line.height;
+      return isAtEdge || pitchOf(inwards.slice(0, END_GLYPHS)) < FORESHORTENED * pitchOf(inwards);
     });
   });
 }

@@ -14,8 +14,11 @@ export interface Slot extends Excerpt {
 
 type Fit = (caption: Box, value: Box) => number;
 
-const LEADER = /^(?:[^\p{L}\p{N}<>≤≥+-]|-+(?!\d)|N[°º.](?!\w\.))*/u;
+const LEADER = /^(?:[^\p{L}\p{N}<>≤≥+-]|-+(?!\d)|N[o°º]?[.°º:]|No\b|(?:YY|MM|DD|AA|JJ)+\b)*/u;
 const HOLDS_VALUE = /\d|\b[A-Z]{4}/;
+
+const isFilled = (slot: Slot) =>
+  slot.strength > 0.7 * slot.caption.certainty && /^.{0,9}\d/.test(textOf(slot));
 
 const heightOf = (a: Box, b: Box) => (a.height + b.height) / 2;
 
@@ -66,10 +69,16 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
       };
       if (HOLDS_VALUE.test(textOf(after))) return [after];
       const right = after.end === caption.line.text.length ? slotBeside(caption, toTheRight) : [];
-      if (right.some((slot) => slot.strength > 0.7 && /^\S*\d/.test(textOf(slot)))) {
-        return [after, ...right, ...slotBeside(caption, (a, b) => 0.6 * under(a, b))];
+      if (right.some(isFilled)) {
+        return [after, ...right];
       }
-      return [after, ...right, ...slotBeside(caption, under), ...slotBeside(caption, over)];
+      const below = slotBeside(caption, under);
+      return [
+        after,
+        ...right,
+        ...below,
+        ...(below.some(isFilled) ? [] : slotBeside(caption, over)),
+      ];
     })
     .filter(({ start, end, strength }) => end > start && strength > 0)
     .sort((a, b) => b.strength - a.strength);

@@ -4,7 +4,7 @@ import {
   PUBLIC_DOMAINS,
   TRADE_WORDS,
 } from '../../knowledge/companies';
-import { textOf, type Excerpt, type LabelLine } from '../label/excerpt';
+import { onLine, textOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { byHeading, phraseFinder } from '../wording/phraseFinder';
 import { blanked, spansOf } from '../wording/spans';
@@ -14,10 +14,7 @@ export interface Company extends Excerpt {
   hasTradeWord: boolean;
 }
 
-export const findCompanyWords = phraseFinder(
-  byHeading({ legal: LEGAL_FORMS, trade: TRADE_WORDS }),
-  1,
-);
+export const findCompanyWords = phraseFinder(byHeading({ legal: LEGAL_FORMS, trade: TRADE_WORDS }));
 
 const EAST_ASIAN_COMPANY = new RegExp(`\\p{sc=Han}{2,}(?:${EAST_ASIAN_FORMS.join('|')})`, 'gu');
 const DOMAIN =
@@ -28,10 +25,7 @@ const PROPER_NAME =
 
 /** Company names, known by the legal form or the line of business that ends them. */
 export function companiesIn(line: LabelLine, label: Label): Company[] {
-  const rest = blanked(
-    line.text,
-    [...label.captions, ...label.wording].filter((found) => found.line === line),
-  );
+  const rest = blanked(line.text, onLine(line, [...label.captions, ...label.wording]));
   const words = findCompanyWords(rest);
   const companies = words.flatMap((word, index): Company[] => {
     const [previous, next] = [words[index - 1], words[index + 1]];

@@ -1,11 +1,11 @@
 import { weigh, type Candidate } from '../candidate';
-import { sharePrint, textOf, wholeOf, type Excerpt } from '../label/excerpt';
+import { onLine, sharePrint, textOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import { captionsOn, type Label } from '../label/label';
 import { clarityOf } from '../label/legibility';
 import { nameWordsOf } from '../name/nameWords';
 import { ramp } from '../ramp';
 import { bonesOf } from '../wording/skeleton';
-import { lengthOf } from '../wording/spans';
+import { lengthOf, spansOf } from '../wording/spans';
 import { companiesIn, domainsIn, findCompanyWords, type Company } from './companies';
 import type { Mention } from './mentions';
 
@@ -20,7 +20,7 @@ const LISTED_WEIGHTS = {
   largePrint: 1,
   /** "by Thermo Fisher Scientific" names the owner of the brand above it. */
   asOwner: -2,
-  remote: -5,
+  remote: -3,
 };
 const SIGN_SCORE = 3;
 
@@ -31,13 +31,15 @@ const UNLISTED_WEIGHTS = {
   isDomain: 2.1,
   /** The same name stands elsewhere on the label, in a domain or a company's full name. */
   echoed: 2,
-  logoLike: 2.3,
+  logoLike: 2.5,
   productWords: -3,
   garbled: -2,
   remote: -5,
 };
 /** Keeps a stranger, such as a distributor, behind a listed maker that is plainly named. */
 const UNLISTED_CEILING = 5;
+/** One or two words alone on their line, perhaps with a trade mark sign, however that was read. */
+const LOGO = /^\p{L}[\p{L}&-]{2,}(?: [\p{L}&-]+)?(?=\W?$)/gu;
 
 function listedCandidate(mention: Mention, mentions: Mention[]): Candidate {
   const { line, start, end, length, slips } = mention;
@@ -74,12 +76,14 @@ function unlistedCandidates(label: Label): Candidate[] {
   const marked = [...label.captions, ...label.wording];
   const body = label.lines.filter(({ remoteness }) => remoteness < 0.3);
   const logos = body
-    .filter(
-      (line) =>
-        /^\p{L}[\p{L}&.-]{2,}(?: [\p{L}&.-]+)?$/u.test(line.text) &&
-        !marked.some((m) => m.line === line),
-    )
-    .map(wholeOf);
+    .filter((line) => onLine(line, marked).length === 0)
+    .flatMap((line) => spansOf(LOGO, line.text).map((span) => ({ line, ...span })));
+
+  const atHeadOrFoot = (line: LabelLine) =>
+    Math.max(
+      ramp(body.indexOf(line), 4, 1),
+      ramp(body.length - body.indexOf(line), 5, 2) * ramp(line.size, 0.8, 1),
+    );
 
   const bare = [...captioned, ...logos].filter(
     (name) => lengthOf(name) > 2 && !companies.some((company) => sharePrint(company, name)),
@@ -100,8 +104,7 @@ function unlistedCandidates(label: Label): Candidate[] {
       isDomain,
       echoed: echoed && !isDomain,
       logoLike:
-        lengthOf(name) === line.text.length &&
-        ramp(body.indexOf(line), 4, 1) * ramp(line.size, 0.6, 1),
+        line.text.length - lengthOf(name) <= 1 && atHeadOrFoot(line) * ramp(line.size, 0.6, 1),
       productWords:
         words.filter(({ known }) => known && !known.isGuess).length / (words.length || 1),
       garbled: ramp(clarityOf(name), 0.92, 0.6),

@@ -1,6 +1,7 @@
 import { plainPrint } from '@/core/plainPrint';
 
-import { lookUpWord, type KnownWord } from '../wording/lexicon';
+import { sum } from '../../transcript/statistics';
+import { lookUpWord, type KnownWord, type WordKind } from '../wording/lexicon';
 
 export interface NameWord {
   text: string;
@@ -9,24 +10,44 @@ export interface NameWord {
 
 /** Letters, and any digit among them that may be a misread letter. */
 const WORD = /\p{L}(?:\p{L}|[01](?=\p{L})|(?<=\p{Ll}{3})[01]\b)+/gu;
-const OXIDATION_STATE = /\( ?([Il1|i]{1,3}|[Il1|]V|V[Il1|]{1,2}) ?\)/g;
+const ROMAN_NUMERAL = /(?<=\( ?)(?:[Il1i]{2,3}|[Il1]V|V[Il1]{1,2})(?= ?\))|(?<= )[Il]{1,3}(?= |$)/g;
+const NAMING: Record<WordKind, number> = {
+  substance: 1,
+  product: 0.85,
+  foreign: 0.85,
+  form: 0,
+  joining: 0,
+};
 
 export const nameWordsOf = (text: string): NameWord[] =>
   (text.match(WORD) ?? []).map((word) => ({ text: word, known: lookUpWord(word) }));
 
+const lettersOf = (words: NameWord[]) => sum(words.map(({ text }) => text.length));
+
+export const knownShare = (words: NameWord[]) =>
+  lettersOf(words.filter(({ known }) => known)) / lettersOf(words);
+
+/** From 0 to 1: how surely one of these words names something. */
+export const namingOf = (words: NameWord[]) =>
+  Math.max(
+    0,
+    ...words.map(({ known }) => (known ? NAMING[known.kind] * (known.isGuess ? 0.7 : 1) : 0)),
+  );
+
 function mendedWord(word: string): string {
-  const { spelling } = lookUpWord(word) ?? {};
-  if (!spelling || spelling === plainPrint(word)) return word;
-  const capitals = word.replace(/\P{Lu}/gu, '').length;
-  if (word.length <= 3) return word.replace(/^HC[I1]$/, 'HCl');
-  if (capitals > word.length / 2) return spelling.toUpperCase();
-  return /^\p{Lu}/u.test(word) ? spelling.charAt(0).toUpperCase() + spelling.slice(1) : spelling;
+  const { spelling = word } = lookUpWord(word) ?? {};
+  if (plainPrint(spelling) === plainPrint(word)) return word;
+  if (/\p{Lu}/u.test(spelling)) return spelling;
+  if (word.replace(/\P{Lu}/gu, '').length > word.length / 2) return spelling.toUpperCase();
+  return /^\p{Lu}/u.test(word) || /^l/.test(word) !== /^l/.test(spelling)
+    ? spelling.charAt(0).toUpperCase() + spelling.slice(1)
+    : spelling;
 }
 
 /** A name as it was printed, as far as the vocabulary can tell: "Dimethyi" is "Dimethyl". */
 export function mendedName(name: string): string {
   return name
     .replace(WORD, mendedWord)
-    .replace(OXIDATION_STATE, (_, numeral: string) => `(${numeral.replace(/[^V]/g, 'I')})`)
+    .replace(ROMAN_NUMERAL, (numeral) => numeral.replace(/[^V]/g, 'I'))
     .replace(/\(([^()[\]]*)\]/g, '($1)');
 }

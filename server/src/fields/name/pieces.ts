@@ -1,7 +1,11 @@
 import { findPrintedSizes } from '@/core/quantity';
 
-import type { Excerpt, LabelLine } from '../label/excerpt';
+import { partition } from '../../transcript/statistics';
+import type { Caption } from '../label/captions';
+import { onLine, textOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
+import { clarityOf } from '../label/legibility';
+import { findCompanyWords } from '../maker/companies';
 import { blanked, spansOf } from '../wording/spans';
 import { nameWordsOf, type NameWord } from './nameWords';
 
@@ -9,37 +13,54 @@ import { nameWordsOf, type NameWord } from './nameWords';
 export interface Piece extends Excerpt {
   text: string;
   words: NameWord[];
+  clarity: number;
+  /** Its line is a hazard statement, a direction or other small print. */
+  isBoilerplate: boolean;
+  isCompany: boolean;
 }
 
 /** A purity and all after it. A lower percentage is a strength, which belongs to the name. */
 const PURITY = /(?:[,;] ?|[≥>]=? ?|\bmin\.? ?|\b(?=9\d))[\d.,+ -]*\d\+? ?%.*/gi;
-const PURPOSE = /\bfor \d.*/g;
+const DETAILS = /\bfor \d.*|, ?\d[\d.,± ]*(?:[mµu]?g|U)\/.*|\bw\/o? .*/g;
 const TRADE_MARK = /[®™©@?"]|(?<=\p{Ll}) ?T ?M\b| TM\b/gu;
 const RUN = /[\p{L}\d([][^\t]*[\p{L}\d)\]%+-]/gu;
-/** Captions that are also words of names: "Buffer pH 7", "DPD No. 1". */
-const PART_OF_NAMES = /^(?:pH|No|SDS|C\.?[Il1]|Box)$/i;
+const ADDRESS = /www|@\w|\.com\b/i;
+
+/** Many captions are also words of names: "Cas9 Control Pack", "Buffer pH 7.00". */
+function actsAsCaption(caption: Caption): boolean {
+  const [before, after] = [
+    caption.line.text.slice(0, caption.start),
+    caption.line.text.slice(caption.end),
+  ];
+  if (/^pH$/i.test(textOf(caption))) return false;
+  return (
+    /^\W*[:#]|^\W*\S*\d\S*\d/.test(after) ||
+    !/\p{L}{3}/u.test(before + after) ||
+    ['name', 'maker'].includes(caption.kind)
+  );
+}
 
 /** The pieces of a line, apart from what `taken` has already explained. */
 export function piecesOf(line: LabelLine, label: Label, taken: Excerpt[]): Piece[] {
-  const onLine = <T extends Excerpt>(excerpts: T[]) =>
-    excerpts.filter((found) => found.line === line);
-  const captions = onLine(label.captions).filter(
-    ({ start, end }) => !PART_OF_NAMES.test(line.text.slice(start, end)),
-  );
-  const values = onLine(label.slots).filter(
+  const captions = onLine(line, label.captions).filter(actsAsCaption);
+  const values = onLine(line, label.slots).filter(
     ({ caption, start }) =>
       captions.includes(caption) &&
       caption.kind !== 'name' &&
-      (caption.kind !== 'perhapsCatalog' || /^\S*\d/.test(line.text.slice(start))),
+      (caption.kind !== 'perhapsCatalog' || /^\S*\d\d/.test(line.text.slice(start))),
+  );
+  const [grades, boilerplate] = partition(
+    onLine(line, label.wording),
+    ({ kind }) => kind === 'grade',
   );
   const rest = blanked(line.text, [
     ...captions,
     ...values,
-    ...onLine(taken),
-    ...onLine(label.wording).filter(({ kind }) => kind === 'grade'),
+    ...onLine(line, taken),
+    ...grades,
     ...findPrintedSizes(line.text),
     ...spansOf(PURITY, line.text),
-    ...spansOf(PURPOSE, line.text),
+    ...spansOf(DETAILS, line.text),
   ]);
   return spansOf(RUN, rest)
     .map((span) => {
@@ -48,7 +69,17 @@ export function piecesOf(line: LabelLine, label: Label, taken: Excerpt[]): Piece
         .replace(TRADE_MARK, ' ')
         .replace(/ +/g, ' ')
         .trim();
-      return { line, ...span, text, words: nameWordsOf(text) };
+      const isCompany =
+        ADDRESS.test(line.text) || findCompanyWords(text).some(({ length }) => length > 2);
+      return {
+        line,
+        ...span,
+        text,
+        words: nameWordsOf(text),
+        clarity: clarityOf({ line, ...span }),
+        isBoilerplate: boilerplate.length > 0,
+        isCompany,
+      };
     })
     .filter(({ words }) => words.length > 0);
 }

@@ -1,54 +1,65 @@
-import { sharedWidth } from '../../transcript/geometry';
+import { sharedWidth, type Box } from '../../transcript/geometry';
 import { bestBy } from '../../transcript/statistics';
 import { boxPairs } from '../label/excerpt';
 import { bonesOf } from '../wording/skeleton';
+import { knownShare } from './nameWords';
 import type { Piece } from './pieces';
 
 const MOST_LINES = 4;
+/** A name this long goes on only where its grammar demands it. */
+const USUAL_WORDS = 8;
 /** Endings that leave a name unfinished: a cation, an acid's adjective, a radical, a joining word. */
 const UNFINISHED =
-  /(?:ium|ic|ous|yl|ylene|hydrogen|zinc|silver|copper|lead|iron|nickel|cobalt|\([IVl]+\)|\b(?:and|for|with|of|de|di)|[-&])$/i;
+  /(?:(?<!med)ium|ic|(?<!anhydr)ous|yl|thylene|hydrogen|zinc|silver|copper|lead|iron|nickel|cobalt|\([IVl]+\)|\b(?:and|for|with|of|de|di)|[-&])$/i;
 
-/** How far `lower` is below `upper`, in line heights, if it is the next line of the same column. */
-function dropTo(upper: Piece, lower: Piece): number | undefined {
-  return boxPairs(upper, lower)
-    .filter(([a, b]) => sharedWidth(a, b) > 0.4 * Math.min(a.right - a.left, b.right - b.left))
-    .map(([a, b]) => (2 * (b.middle - a.middle)) / (a.height + b.height))
-    .find((drop) => drop > 0.45 && drop < 1.7);
+export const isUnfinished = (text: string) => UNFINISHED.test(text);
+
+export const isForeign = ({ words }: Piece) => words.some(({ known }) => known?.kind === 'foreign');
+
+/** How far on `next` is, in line heights, if it is the next print on the row or in the column. */
+function stepTo(last: Box, next: Box): number {
+  const height = (last.height + next.height) / 2;
+  const [drop, gap] = [(next.middle - last.middle) / height, (next.left - last.right) / height];
+  if (Math.abs(drop) < 0.4) return gap > -0.5 && gap < 1.1 ? 0 : Infinity;
+  const narrower = Math.min(last.right - last.left, next.right - next.left);
+  return drop > 0 && drop < 1.8 && sharedWidth(last, next) > 0.4 * narrower ? drop : Infinity;
 }
 
 const stemsOf = ({ words }: Piece) =>
   words
     .filter(({ text }) => text.length > 3)
-    .map(({ text, known }) => bonesOf(known?.spelling || text).slice(0, 4));
-
-const isForeign = ({ words }: Piece) => words.some(({ known }) => known?.kind === 'foreign');
+    .map(({ text, known }) => bonesOf(known?.spelling ?? text).slice(0, 4));
 
 /** Labels repeat the name in other languages, in the same print, right under it. */
 function restates(name: Piece[], next: Piece): boolean {
   const stems = name.flatMap(stemsOf);
-  return (
-    stemsOf(next).some((stem) => stems.includes(stem)) || name.some(isForeign) !== isForeign(next)
-  );
+  const changesLanguage = name.some(isForeign) !== isForeign(next) && !/^d[ei] /i.test(next.text);
+  return changesLanguage || stemsOf(next).some((stem) => stems.includes(stem));
 }
 
 function continues(name: Piece[], last: Piece, next: Piece): boolean {
   const sizeRatio = next.line.size / last.line.size;
-  if (/\p{L}/u.test(last.line.text.slice(last.end) + next.line.text.slice(0, next.start)))
-    return false;
-  if (sizeRatio < 0.6 || sizeRatio > 1.5) return false;
+  const between = last.line.text.slice(last.end) + next.line.text.slice(0, next.start);
+  if (/[\p{L}\d]/u.test(between) || sizeRatio < 0.6 || sizeRatio > 1.5) return false;
   if (/(?:-|\bd[ei])$/i.test(last.text)) return true;
-  if (restates(name, next)) return false;
-  const firstKind = next.words[0]?.known?.kind;
-  if (UNFINISHED.test(last.text) && firstKind) return true;
-  return sizeRatio > 0.84 && sizeRatio < 1.2 && next.words.some(({ known }) => known);
+  const words = name.flatMap((piece) => piece.words);
+  if (isUnfinished(last.text) && next.words[0]?.known)
+    return words.length === 1 ? !isForeign(next) : !restates(name, next);
+
+  const isOneName = words.length + next.words.length <= USUAL_WORDS && !restates(name, next);
+  // "Kit", "Agar" or "Solution" ends a name, even where it is set a little smaller.
+  const leeway = next.words.at(-1)?.known?.kind === 'product' ? 1.5 : 1.2;
+  return isOneName && sizeRatio < 1.25 && 1 / sizeRatio < leeway && knownShare(next.words) > 0.3;
 }
 
-/** The piece and those that carry its name on over the next lines. */
+/** The piece and those that carry its name on, along the row and over the next lines. */
 export function wrappedFrom(first: Piece, pieces: Piece[]): Piece[] {
   const name = [first];
   for (const last of name) {
-    const next = bestBy(pieces, (piece) => -(dropTo(last, piece) ?? Infinity));
+    const next = bestBy(
+      pieces.filter(({ line }) => !name.some((piece) => piece.line === line)),
+      (piece) => -Math.min(...boxPairs(last, piece).map((boxes) => stepTo(...boxes))),
+    );
     if (next && name.length < MOST_LINES && continues(name, last, next)) name.push(next);
   }
   return name;

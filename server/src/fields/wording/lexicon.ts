@@ -1,5 +1,6 @@
 import { plainPrint } from '@/core/plainPrint';
 
+import { SIMILAR_LETTERS, THIN_LETTERS } from '../../knowledge/lookAlikes';
 import { FORM_WORDS, JOINING_WORDS, PRODUCT_WORDS } from '../../knowledge/vocabulary/products';
 import { SUBSTANCES } from '../../knowledge/vocabulary/substances';
 import {
@@ -7,10 +8,11 @@ import {
   FOREIGN_WORDS,
   STEMS,
   SUBSTANCE_CHARACTERS,
+  SUBSTANCE_ENDINGS,
 } from '../../knowledge/vocabulary/wordParts';
 import { byHeading } from './phraseFinder';
 import { bonesOf } from './skeleton';
-import { prefixesAt, trieOf } from './trie';
+import { nearestTo, prefixesAt, slipsAllowedIn, trieOf } from './trie';
 
 const WORDS = {
   substance: SUBSTANCES,
@@ -24,64 +26,86 @@ export type WordKind = keyof typeof WORDS;
 
 export interface KnownWord {
   kind: WordKind;
-  /** The right spelling, in lower case. */
+  /** The right spelling: in lower case, unless its capitals are part of it. */
   spelling: string;
-  /** Whether more than a twin character had to be mended. */
+  /** Whether the word only resembles a known one. */
   isGuess: boolean;
 }
 
-const LENGTH_FOR_SLIPS = [6, 10];
 const SHORTEST_SYSTEMATIC_NAME = 6;
+/** What it costs to spell a word from parts, in letters. A dearer spelling is a coincidence. */
+const COSTS = { stem: 0.1, affix: 0.5, changedLetter: 1.2, mostPerLetter: 0.62 };
 const ENGLISH_ENDING =
   /(?:[aeiyo]ne|ate|ite|ide|yde|ase|ose|ile|ole?|yl|ic|ous|ium|oxy|in|al|ro|mo)$/;
 
-const keyed = <Kind>(table: (readonly [string, Kind])[]) =>
-  trieOf(table.map(([word, kind]) => [bonesOf(word), { spelling: plainPrint(word), kind }]));
-const wholeWords = keyed(byHeading(WORDS));
-const wordParts = keyed(
-  byHeading({
-    stem: [...STEMS, ...[...SUBSTANCES, ...FOREIGN_WORDS].filter((word) => word.length > 4)],
-    affix: AFFIXES,
-  }),
-);
+const trieOfWords = <Kind extends string>(table: Record<Kind, string[]>) =>
+  trieOf(byHeading(table).map(([spelling, kind]) => [bonesOf(spelling), { spelling, kind }]));
+const wholeWords = trieOfWords(WORDS);
+const wordParts = trieOfWords({
+  stem: [...STEMS, ...[...SUBSTANCES, ...FOREIGN_WORDS].filter((word) => /^[a-z]{5,}$/.test(word))],
+  affix: AFFIXES,
+});
 
-function listedWord(bones: string, slips: number): KnownWord | undefined {
-  const matches = prefixesAt(wholeWords, bones, 0, slips).filter(({ end }) => end === bones.length);
-  const fewest = Math.min(...matches.map((match) => match.slips));
-  const [word, rival] = new Set(
-    matches.filter((m) => m.slips === fewest).map(({ entry }) => entry),
-  );
-  // "sulfte" is as near to sulfite as to sulfate, so it is known but left as it was read.
-  return (
-    word && { kind: word.kind, spelling: rival && slips ? '' : word.spelling, isGuess: slips > 0 }
-  );
+/** What is left of a word in blurred print. */
+const outlineOf = (word: string) =>
+  [...plainPrint(word)]
+    .filter((letter) => !THIN_LETTERS.includes(letter))
+    .map((letter) => SIMILAR_LETTERS.find((group) => group.includes(letter)) ?? letter)
+    .join();
+
+function listedWord(word: string): KnownWord | undefined {
+  const [listed] = nearestTo(wholeWords, bonesOf(word), 0);
+  return listed && { ...listed, isGuess: false };
 }
 
-/** Spells a word out of stems and affixes, with as few affixes as will do. */
-function systematicName(bones: string): KnownWord | undefined {
-  const reached = [{ spelling: '', affixLetters: 0 }];
+function systematicName(word: string): KnownWord | undefined {
+  const [bones, plain] = [bonesOf(word), plainPrint(word)];
+  if (bones.length < SHORTEST_SYSTEMATIC_NAME) return undefined;
+  const cheapest = [{ spelling: '', cost: 0 }];
   for (let start = 0; start < bones.length; start++) {
-    const head = reached[start];
+    const head = cheapest[start];
     if (!head) continue;
     for (const { entry, end } of prefixesAt(wordParts, bones, start)) {
-      const affixLetters = head.affixLetters + (entry.kind === 'affix' ? end - start + 0.5 : 0.1);
-      if (affixLetters >= (reached[end]?.affixLetters ?? Infinity)) continue;
-      reached[end] = { spelling: head.spelling + entry.spelling, affixLetters };
+      const changes = [...entry.spelling].filter(
+        (letter, at) => letter !== plain[start + at],
+      ).length;
+      const ownCost = entry.kind === 'stem' ? COSTS.stem : COSTS.affix + end - start;
+      const cost = head.cost + ownCost + changes * COSTS.changedLetter;
+      if (cost < (cheapest[end]?.cost ?? Infinity))
+        cheapest[end] = { spelling: head.spelling + entry.spelling, cost };
     }
   }
-  const whole = reached[bones.length];
-  if (!whole || bones.length < SHORTEST_SYSTEMATIC_NAME || whole.affixLetters > 0.62 * bones.length)
-    return undefined;
-  const kind = ENGLISH_ENDING.test(whole.spelling) ? 'substance' : 'foreign';
-  return { kind, spelling: whole.spelling, isGuess: false };
+  const { spelling, cost = Infinity } = cheapest[bones.length] ?? {};
+  if (!spelling || cost > COSTS.mostPerLetter * bones.length) return undefined;
+  return {
+    kind: ENGLISH_ENDING.test(spelling) ? 'substance' : 'foreign',
+    spelling,
+    isGuess: spelling !== plain,
+  };
 }
 
-/** What a word of a product's name is, even if it was misread a little. */
-export function lookUpWord(word: string): KnownWord | undefined {
+function misreadWord(word: string): KnownWord | undefined {
+  const near = nearestTo(wholeWords, bonesOf(word), slipsAllowedIn(word.length + 2));
+  // Blur turns "hydroxide" into "hydroxde", but never "insulin" into "inulin".
+  const [listed, rival] = near.filter(({ spelling }) => outlineOf(spelling) === outlineOf(word));
+  if (listed && plainPrint(word).replace(/[ao]$/, 'e') === listed.spelling)
+    return { kind: 'foreign', spelling: word, isGuess: true };
+  if (listed && !rival && word.length > 4) return { ...listed, isGuess: true };
+  const [like] = word.length > 6 ? near : [listed];
+  return like && { kind: like.kind, spelling: word, isGuess: true };
+}
+
+function byItsLook(word: string): KnownWord | undefined {
   if ([...word].some((char) => SUBSTANCE_CHARACTERS.includes(char))) {
     return { kind: 'foreign', spelling: word, isGuess: false };
   }
-  const bones = bonesOf(word);
-  const slips = LENGTH_FOR_SLIPS.filter((length) => bones.length >= length).length;
-  return listedWord(bones, 0) ?? systematicName(bones) ?? listedWord(bones, slips);
+  const plain = plainPrint(word);
+  const endsLikeOne = SUBSTANCE_ENDINGS.some(
+    (ending) => plain.endsWith(ending) && plain.length > ending.length + 2,
+  );
+  return endsLikeOne ? { kind: 'substance', spelling: word, isGuess: true } : undefined;
 }
+
+/** What a word of a product's name is, even if it was misread a little. */
+export const lookUpWord = (word: string) =>
+  listedWord(word) ?? systematicName(word) ?? misreadWord(word) ?? byItsLook(word);

@@ -1,9 +1,9 @@
-export interface Trie<T> {
+interface Trie<T> {
   branches: Map<string, Trie<T>>;
   entries: T[];
 }
 
-export interface Prefix<T> {
+interface Prefix<T> {
   entry: T;
   end: number;
   /** Characters lost, added or misread. */
@@ -12,6 +12,9 @@ export interface Prefix<T> {
 
 /** A second slip is believed only this far into a key, which also keeps the search small. */
 const CHARACTERS_PER_SLIP = 4;
+
+/** How many slips a key of this length can bear and still not be taken for another. */
+export const slipsAllowedIn = (length: number) => (length >= 11 ? 2 : length >= 6 ? 1 : 0);
 
 const emptyTrie = <T>(): Trie<T> => ({ branches: new Map(), entries: [] });
 
@@ -47,4 +50,11 @@ export function prefixesAt<T>(root: Trie<T>, text: string, start: number, maxSli
   };
   walk(root, start, 0);
   return found;
+}
+
+/** The entries whose keys differ least from all of `text`. */
+export function nearestTo<T>(root: Trie<T>, text: string, maxSlips: number): T[] {
+  const whole = prefixesAt(root, text, 0, maxSlips).filter(({ end }) => end === text.length);
+  const fewest = Math.min(...whole.map(({ slips }) => slips));
+  return [...new Set(whole.filter(({ slips }) => slips === fewest).map(({ entry }) => entry))];
 }

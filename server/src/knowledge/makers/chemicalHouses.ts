@@ -41,7 +41,7 @@ export const CHEMICAL_HOUSES: Maker[] = [
   },
   {
     name: 'Merck',
-    aliases: phrases('Merck KGaA, E. Merck, Merck Millipore, Merck Life Science, Schuchardt'),
+    aliases: phrases('Merck KGaA, E. Merck, Merck Life Science, Schuchardt'),
     signs: phrases(
       'EMSURE, EMPARTA, EMPLURA, EMPROVE, LiChrosolv, Suprapur, Uvasol, Titrisol, Titripur, Certipur, Spectroquant, MQuant, GranuCult, Darmstadt',
     ),
@@ -49,8 +49,8 @@ export const CHEMICAL_HOUSES: Maker[] = [
   },
   { name: 'Supelco', ...MERCK_CODES },
   {
-    name: 'Millipore',
-    aliases: phrases('EMD Millipore, MilliporeSigma, EMD Chemicals'),
+    name: 'Merck Millipore',
+    aliases: phrases('Millipore, EMD Millipore, MilliporeSigma, EMD Chemicals'),
     ...MERCK_CODES,
   },
   {

@@ -13,7 +13,7 @@ export const PRODUCT_WORDS = words(`
   plasma urine western blot nutrient macconkey mueller hinton sabouraud luria bertani potato malt soy
   soya soybean tryptic beef meat brain heart infusion bile plate count selective bacteriological
   dulbecco dulbeccos eagle modified minimum essential balanced buffered hanks murashige skoog gram
-  molecular sieve sieves rapid total free universal amino`);
+  molecular sieve sieves rapid total free universal amino pH mAb pAb`);
 
 /** Words that qualify a name and follow it, but name nothing by themselves. */
 export const FORM_WORDS = words(`

@@ -62,10 +62,13 @@ const BIOCHEMICALS = `
   trehalose tris triton trizma trypsin tryptone tryptophan tubulin tween tyrosine valine vitamin
   xylose yeast bilirubin triglycerides polysorbate`;
 
+/** Written with their own capitals. */
 const ABBREVIATIONS = `
-  atp bca bsa cdna ctab dapi dmem dmf dmso dna dnase dntp dpbs dpd dtt edta egta elisa fbs fitc gapdh
-  hbss hcl hepes hrp igg igm imdm iptg mab mem mes mops mtt nadh naoh pbs pcr peg pmsf qpcr rna rnase
-  rpmi ssc sybr tae taq tbe tbs temed thf tmb`;
+  ATP BCA BSA cDNA CTAB DAPI DMEM DMF DMSO DNA DNase dNTP DPBS DPD DTT EDTA EGTA ELISA FBS FITC GAPDH
+  HBSS HCl HEPES HRP IgG IgM IMDM IPTG MEM MES MOPS MTT NADH NaOH PBS PCR PEG PMSF qPCR RNA RNase
+  RPMI SSC SYBR TAE Taq TBE TBS TEMED THF TMB TRIzol DEPC RIPA CHAPS PIPES TCEP DPPH ABTS mRNA siRNA
+  dsDNA AgeI ApaI BamHI BglII BsaI BsmBI ClaI DpnI EcoRI EcoRV HindIII KpnI MluI NcoI NdeI NheI NotI
+  PstI SacI SalI SmaI SpeI XbaI XhoI`;
 
 /** English words that name a substance. Misread words are mended towards these. */
 export const SUBSTANCES = [

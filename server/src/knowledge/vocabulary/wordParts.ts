@@ -16,12 +16,17 @@ export const STEMS = words(`
 
 /** Endings and links, which count only beside a stem. */
 export const AFFIXES = words(`
-  a e i o al an ane ar ase at ate az di en ene ic id ide il in ine it ite ium oic ol ole on one ose ous ox
+   a e i o os al an ane ar ase at ate az di en ene ic id ide il in ine it ite ium oic ol ole on one ose ous ox
   oyl yl yne`);
+
+/** Endings that mark an unlisted word as a substance. */
+export const SUBSTANCE_ENDINGS = words(`
+  ase ose ide ate ite ine ene ane one ole ol yl ium mycin cillin azole tinib mab arin erin icin idin
+  onin ulin`);
 
 /** Words of names in other languages. Where a label has it, the English name is preferred. */
 export const FOREIGN_WORDS = words(`
-  acide acido säure saure zuur kwas natrium kalium sodio sodu potasio potassio potasu calcio magnesio
+  acide acido  saure zuur kwas natrium kalium sodio sodu potasio potassio potasu calcio magnesio
   amonio ammonio bario litio aluminio hierro ferro fer eisen cobre cuivre kupfer rame plata prata argent
   silber plomo chumbo plomb blei zinco zink cloruro cloreto chlorure chlorek sulfato solfato siarczan
   nitrato nitrito fosfato carbonato bicarbonato acetato citrato oxalato cromato dicromato permanganato

@@ -1,0 +1,32 @@
+import type { DoubtReason } from '@/core/contract';
+
+import type { Label } from '../label/label';
+import { isFaint, mayBeCutOff } from '../label/legibility';
+import { knownShare } from './nameWords';
+import type { Piece } from './pieces';
+import { isForeign, isUnfinished, joined } from './wrapping';
+
+/** The vocabulary vouches for the words that it knows, so they need less of the model's belief. */
+const NEEDED_CONFIDENCE = { known: 0.5, unknown: 0.85 };
+
+/** Why a person should compare this name with the label, if they should. */
+export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined {
+  const words = name.flatMap((piece) => piece.words);
+  const isVouched = (piece: Piece) =>
+    knownShare(piece.words) === 1 && !isForeign(piece) && !/[\d(]/.test(piece.text);
+  const isHardToRead = (piece: Piece) =>
+    isFaint(piece, NEEDED_CONFIDENCE[isVouched(piece) ? 'known' : 'unknown']);
+  const lostItsStart = ({ line, start }: Piece) => /^[,.-]$/.test(line.text.slice(0, start));
+
+  if (words.some(({ known }) => known?.isGuess) || name.some(isHardToRead)) return 'faint';
+  if (
+    isUnfinished(joined(name)) ||
+    name.some((piece) => lostItsStart(piece) || (!isVouched(piece) && mayBeCutOff(label, piece)))
+  )
+    return 'cutOff';
+  // Only chemistry tells where a name begins and ends: a product's may have more lines or fewer.
+  const isSubstance = words.some(
+    ({ known }) => known?.kind === 'substance' || known?.kind === 'foreign',
+  );
+  return isSubstance && knownShare(words) > 0.7 ? undefined : 'readerUnsure';
+}

@@ -1,0 +1,65 @@
+import { findPrintedSizes, readPrintedSize, type PrintedSize } from '@/core/quantity';
+
+import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
+import type { Label } from '../label/label';
+import { blanked } from '../wording/spans';
+
+export interface SizeOnLabel extends PrintedSize, Excerpt {
+  /** Set when the unit's letters were misread or lost: what else it may be. */
+  otherUnits?: string[];
+}
+
+const AMOUNT = String.raw`(?<![\w.,/-])((?:[1-5]|25|12)0{0,3}|125|[0-2][.,]5)`;
+const before = (unit: string) =>
+  new RegExp(String.raw`${AMOUNT} ?${unit}(?![\p{L}\d/.,%°-])`, 'gu');
+const alone = (unit: string) => new RegExp(String.raw`(?<=^\W*)${AMOUNT} ?${unit}$`, 'gu');
+
+/** How units are misread, and what they may have been, likeliest first. */
+const MISREAD_UNITS: [RegExp, string, ...string[]][] = [
+  [alone(String.raw`(?<!\d\d ?)[1I|]`), 'L'],
+  [alone('[9q]'), 'g'],
+  [alone('m'), 'mL', 'mg'],
+  [before('(?:mi|mt|rnl|nl)'), 'mL'],
+  [before('k[9qa]'), 'kg'],
+  [before('[pyH][lLI1]'), 'µL'],
+  [before('[pyH]g'), 'µg'],
+  [before('µ'), 'µL', 'µg'],
+];
+/** The tail of a µ is easily lost, and no bottle holds this many litres. */
+const TOO_MANY_LITRES = 50;
+const SOLD_IN_MICROGRAMS = /antibod|anti-|recombinant|[mµu]g\/[mµu]l|-[278]0 ?°/i;
+
+/** Undoes the misreadings that leave no doubt ("5OO g", "2 Itrs", "50 m1"), index for index. */
+const legible = (text: string) =>
+  text
+    .replace(/\b(?:\d|S(?=[0O]))[\dO]+(?= ?(?:[mk]?[gl]|gms?)\b)/gi, (amount) =>
+      amount.replace(/o/gi, '0').replace(/s/i, '5'),
+    )
+    .replace(/(?<=\d ?[mµu])[I1|](?![\w/])|(?<=\d ?)I(?=trs?\b|it)/g, 'l')
+    .replace(/\b[Il](?= ?[kK][gG]\b)/g, '1');
+
+function withLostPrefix(size: SizeOnLabel, { rawText }: Label): SizeOnLabel {
+  const isOneLetter = /[\d ][gl]$/i.test(size.line.text.slice(size.start, size.end));
+  if (!isOneLetter) return size;
+  if (size.unit === 'L' && size.quantity >= TOO_MANY_LITRES)
+    return { ...size, unit: 'µL', otherUnits: ['mL', 'L'] };
+  return size.unit === 'g' && SOLD_IN_MICROGRAMS.test(rawText)
+    ? { ...size, otherUnits: ['µg'] }
+    : size;
+}
+
+function sizesIn(line: LabelLine, label: Label): SizeOnLabel[] {
+  const words = [...label.wording, ...label.captions.filter(({ kind }) => kind === 'size')];
+  const text = legible(blanked(line.text, onLine(line, words)));
+  const sizes = findPrintedSizes(text).map((size) => withLostPrefix({ line, ...size }, label));
+  if (sizes.length > 0) return sizes;
+
+  return MISREAD_UNITS.flatMap(([pattern, unit, ...otherUnits]) =>
+    [...text.matchAll(pattern)].flatMap(({ 0: print, 1: amount, index }) => {
+      const size = readPrintedSize(`${amount} ${unit}`);
+      return size ? { ...size, line, start: index, end: index + print.length, otherUnits } : [];
+    }),
+  );
+}
+
+export const findSizes = (label: Label) => label.lines.flatMap((line) => sizesIn(line, label));
