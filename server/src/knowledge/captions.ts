@@ -4,7 +4,7 @@ import { phrases } from './lists';
 const numbered = (stems: string) => phrases(stems).flatMap((stem) => [stem, ...onlyNumbered(stem)]);
 const onlyNumbered = (stems: string) =>
   phrases(stems).flatMap((stem) =>
-    ['No', 'Nr', 'Num', 'Number', 'Nummer', 'Code', 'ID'].map((word) => `${stem} ${word}`),
+    ['No', 'Nr', 'Num', 'Number', 'Nummer'].map((word) => `${stem} ${word}`),
   );
 const dated = (stems: string) => phrases(stems).flatMap((stem) => [stem, ...onlyDated(stem)]);
 const onlyDated = (stems: string) =>
@@ -19,7 +19,7 @@ export const CAPTIONS = {
     ...numbered('Lot, Batch, Charge, Chargen, Lote, Lotto, Parti, Partij, Kit lot, Control'),
     ...onlyNumbered('Bat, Seri'),
     ...phrases(`
-      B.No, BN, L/N, L.No, Ch.-B., Ch.-Nr., Chargenbezeichnung, Los-Nr., N° de lot, No de lot
+      Lot code, Batch code, Lot ID, Batch ID, B.No, BN, L/N, L.No, Ch.-B., Ch.-Nr., Chargenbezeichnung, Los-Nr., N° de lot, No de lot
       Numéro de lot, No de lote, Número de lote, Partida, Partita, Nr serii, Numer serii, Seria
       Nr partii, Numer partii, Šarže, Číslo šarže, Sarzs, Erä, Số lô, Партия, Серия, 批号, 批號
       批次, 生产批号, 产品批号, 批次号, ロット, ロット番号, 製造番号, 제조번호`),
@@ -29,6 +29,7 @@ export const CAPTIONS = {
     ...onlyNumbered('Product, Part, Order, Stock, Mat, Material, Best, Bestell, Kat, Katalog'),
     ...onlyNumbered('Produkt, Code, List, Pdt, Reference'),
     ...phrases(`
+      Product code, Prod. code, Item code, Cat. code, Order code, Material code, Product ID
       P/N, Code, Cod, Código, Codice, Référence, Referencia, Catálogo, No de catálogo, No cat
       Code produit, Code article, Artículo, Nr kat, Numer katalogowy, Ürün kodu, Артикул, Кат. №
       货号, 貨號, 产品编号, 产品货号, 商品编号, 目录号, 编号, 国药编码, 品番, 製品番号, コード, 제품번호`),
@@ -96,11 +97,12 @@ export const CAPTIONS = {
   decoy: [
     ...numbered('CAS, EC, EG, CE, EINECS, UN, ONU, MDL, C.I., Index, HS, HSN, GTIN, EAN, UDI, NDC'),
     ...numbered('Tel, Phone, Fax, MSDS, SDS, RTECS, Clone, Patent, Lic, Mfg. lic, License, Reg'),
-    ...onlyNumbered('Plot, Survey, Gat, Shop, Unit, Ph, Zip, Pin, Postal, Bar, QR, Mob, GST, PO'),
+    ...onlyNumbered('Plot, Survey, Gat, Shop, Unit, Ph, Mob, GST, PO'),
     ...phrases(`
       CAS RN, ISO, DIN, ASTM, REACH, MW, FW, Mol. wt, Molecular weight, Formula, P.O. Box, Box
       Room, Suite, CEP, CNPJ, CRQ, GB/T, HG/T, ГОСТ, Version, Telephone, Emergency, pH, Lot analysis
-      Actual lot analysis, Batch analysis, Lot specific, Batch values, Analysis of lot, Gross, Gross wt, Gross weight, Tare, Tare wt
+      Actual lot analysis, Batch analysis, Lot specific, Batch values, Analysis of lot, HS code, HSN code
+      Zip code, Pin code, Postal code, Bar code, QR code, Gross, Gross wt, Gross weight, Tare, Tare wt
        电话, 传真, 邮编, 分子量, 分子式, 执行标准`),
   ],
 } satisfies Record<string, string[]>;

@@ -113,7 +113,7 @@ export function codeCandidates(label: Label, makers: Maker[], claims: BarcodeCla
       decoy: code.isDecoy,
       date: code.isDate,
       partial: code.isPartial,
-      looseGroups: / \D| \S{6}/.test(text),
+      looseGroups: / \D| \S{6}/.test(text) && 1 - (/ \S{7}| \D{3}/.test(text) ? 0 : 0.7 * caption),
       short: ramp(characters, 4, 2),
       noDigit: digits === 0,
       amongWords: ramp(code.wordsAround, 0, 3) * (1 - either.caption),

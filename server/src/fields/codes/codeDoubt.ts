@@ -39,7 +39,8 @@ export function codeDoubt(
   if (isFaint(code, NEEDED_CONFIDENCE[kind])) return { doubt: 'faint' };
   if (caption < SURE_CAPTION && (kind === 'lot' || !(hasShape || suffix)))
     return { doubt: 'noCaption' };
-  const isOdd =
-    shapes.length > 0 || code.isPartial || code.isDecoy || /[a-z].*[A-Z]|[A-Z].*[a-z]/.test(value);
-  return isOdd && !hasShape ? { doubt: 'unusualShape' } : {};
+  const isOdd = shapes.length > 0 || code.isDecoy || /[a-z].*[A-Z]|[A-Z].*[a-z]/.test(value);
+  const mayGoOn =
+    code.isPartial || /^[^\s,;)\]]/.test(code.line.text.slice(code.end).replace(/^\.$/, ''));
+  return (isOdd && !hasShape) || mayGoOn ? { doubt: 'unusualShape' } : {};
 }

@@ -38,7 +38,12 @@ function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
     const [left, right] = [tokens[index], tokens[index + 1]];
     return Boolean(left && right && rest.slice(left.end, right.start) === ' ');
   };
-  const isDigitGroup = (index: number) => /^\d+[A-Z]{0,2}$/.test(tokens[index]?.text ?? '');
+  const isDigitGroup = (index: number) => {
+    const token = tokens[index];
+    return Boolean(
+      token && /\d|^[A-Z]{1,2}$/.test(token.text) && !dates.some((date) => overlaps(date, token)),
+    );
+  };
 
   return tokens.flatMap(({ start }, first) => {
     const codes: PrintedCode[] = [];

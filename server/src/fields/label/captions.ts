@@ -43,12 +43,18 @@ function damagedCaptions(line: LabelLine, listed: Caption[]): Caption[] {
 const isInSentence = ({ line, end }: Excerpt) =>
   /^\.? \p{Ll}{2,} \p{Ll}{2,}/u.test(line.text.slice(end));
 
+/** The "CI" of "30-002-CI" is part of the code. */
+const isInCode = ({ line, start, end }: Excerpt) =>
+  end - start <= 3 &&
+  /\d[A-Z]*[-/]?$/.test(line.text.slice(0, start)) &&
+  !/^[.:# ]+\w/.test(line.text.slice(end));
+
 /** The captions in a line, from left to right. */
 export function findCaptions(line: LabelLine): Caption[] {
   const listed = listedCaptions(line);
   // A bare "No." heads a catalog number only at the start of its line, not in "Agar No. 2".
   const isBare = (caption: Caption) => caption.kind === 'perhapsCatalog' && caption.start > 2;
   return [...listed, ...damagedCaptions(line, listed)]
-    .filter((caption) => !isInSentence(caption) && !isBare(caption))
+    .filter((caption) => !isInSentence(caption) && !isInCode(caption) && !isBare(caption))
     .sort((a, b) => a.start - b.start);
 }

@@ -4,7 +4,7 @@ import { partition } from '../../transcript/statistics';
 import type { Transcript } from '../../transcript/types';
 import { byHeading, phraseFinder } from '../wording/phraseFinder';
 import { findCaptions, type Caption } from './captions';
-import type { Excerpt, LabelLine } from './excerpt';
+import { textOf, type Excerpt, type LabelLine } from './excerpt';
 import { layOut } from './layout';
 import { findSlots, type Slot } from './slots';
 
@@ -23,12 +23,16 @@ const MAY_PRECEDE_VALUE = /^\D{0,20}$/;
 
 const findWording = phraseFinder(byHeading(WORDING));
 
+function wordingIn(line: LabelLine): Label['wording'] {
+  return findWording(line.text)
+    .map(({ start, end, meaning }) => ({ line, start, end, kind: meaning }))
+    .filter((found) => !/^[a-z]{2}$/.test(textOf(found))); // "BP" is a grade, but "bp" is a length.
+}
+
 export function surveyLabel(transcript: Transcript): Label {
   const lines = layOut(transcript);
   const captions = lines.flatMap(findCaptions);
-  const wording = lines.flatMap((line) =>
-    findWording(line.text).map(({ start, end, meaning }) => ({ line, start, end, kind: meaning })),
-  );
+  const wording = lines.flatMap(wordingIn);
   return { ...transcript, lines, captions, wording, slots: findSlots(lines, captions) };
 }
 

@@ -3,7 +3,7 @@ import { bestBy } from '../../transcript/statistics';
 import { ramp } from '../ramp';
 import { spansOf } from '../wording/spans';
 import type { Caption } from './captions';
-import { boxPairs, textOf, wholeOf, type Excerpt, type LabelLine } from './excerpt';
+import { boxPairs, onLine, textOf, wholeOf, type Excerpt, type LabelLine } from './excerpt';
 
 /** Text that begins where a caption's value would, and runs to the next caption. */
 export interface Slot extends Excerpt {
@@ -53,7 +53,7 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
     const line = bestBy(others, (other) => fitOf(wholeOf(other)));
     if (!line) return [];
     // Under a row of captions, the values of several columns may have been read as one line.
-    const inRow = captions.some((other) => other !== caption && other.line === caption.line);
+    const inRow = onLine(caption.line, captions).some(({ kind }) => kind !== caption.kind);
     const words = spansOf(/\S+/g, line.text).map((word) => ({ line, ...word }));
     const first = inRow && fit !== toTheRight ? bestBy(words, fitOf) : undefined;
     const strength = caption.certainty * fitOf(wholeOf(line));
@@ -67,7 +67,11 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
         caption,
         strength: caption.certainty,
       };
-      if (HOLDS_VALUE.test(textOf(after))) return [after];
+      // In "Charge/Lot", the last of the translations finds the value.
+      const isTranslated = onLine(caption.line, captions).some(
+        ({ kind, start }) => kind === caption.kind && start === after.start,
+      );
+      if (isTranslated || HOLDS_VALUE.test(textOf(after))) return [after];
       const right = after.end === caption.line.text.length ? slotBeside(caption, toTheRight) : [];
       if (right.some(isFilled)) {
         return [after, ...right];

@@ -46,7 +46,11 @@ function listedCandidate(mention: Mention, mentions: Mention[]): Candidate {
   const { maker, isSign } = mention.meaning;
   const found = { value: maker.name, excerpts: [mention] };
   if (isSign)
-    return { ...found, score: SIGN_SCORE - slips / 2 - line.remoteness, doubt: 'readerUnsure' };
+    return {
+      ...found,
+      score: SIGN_SCORE - (8 * slips) / length - line.remoteness,
+      doubt: 'readerUnsure',
+    };
 
   const others = mentions.filter((other) => other !== mention && other.meaning.maker === maker);
   const after = line.text.slice(end);
@@ -119,7 +123,9 @@ export function makerCandidates(label: Label, mentions: Mention[]): Candidate[] 
   const listed = mentions.map((mention) => listedCandidate(mention, mentions));
   const isListed = (name: Excerpt) =>
     mentions.some(
-      (mention) => sharePrint(mention, name) && (mention.start <= name.start || mention.length > 6),
+      (mention) =>
+        sharePrint(mention, name) &&
+        ((mention.start <= name.start && !mention.slips) || mention.length > 6),
     );
   return [
     ...listed,

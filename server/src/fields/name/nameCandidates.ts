@@ -23,13 +23,13 @@ const WEIGHTS = {
   boilerplate: -5,
   prose: -3,
   company: -2.5,
-  /** A row of a table of impurities or ingredients. */
+
   measured: -2.5,
   fewCharacters: -3,
   garbled: -2.5,
   remote: -5,
 };
-const MEASURED = /[<≤=]|\b0[.,]0\d* ?%|\bmax\b|\bppm\b|\.{3}|\[[+-]\]/i;
+
 const LEGIBLE = 0.75;
 
 const sizeOf = (pieces: Piece[]) => Math.max(0, ...pieces.map(({ line }) => line.size));
@@ -53,7 +53,9 @@ function headlineOf(pieces: Piece[]) {
 /** Candidates for the product's name, from the print that other fields have not `taken`. */
 export function nameCandidates(label: Label, taken: Excerpt[]): Candidate[] {
   const pieces = label.lines.flatMap((line) => piecesOf(line, label, taken));
-  const plain = pieces.filter(({ isBoilerplate, isCompany }) => !isBoilerplate && !isCompany);
+  const plain = pieces.filter(
+    (piece) => !piece.isBoilerplate && !piece.isCompany && !piece.isMeasured,
+  );
   const headline = headlineOf(plain);
 
   const joinable = plain.filter(
@@ -86,7 +88,7 @@ export function nameCandidates(label: Label, taken: Excerpt[]): Candidate[] {
         /^\p{Ll}{3,}[ ,]+\p{Ll}/u.test(text) ? 0.5 : 0,
       ),
       company: first.isCompany,
-      measured: MEASURED.test(first.line.text),
+      measured: first.isMeasured,
       fewCharacters: !naming && ramp(text.length, 4, 2),
       garbled: ramp(mean(name.map(({ clarity }) => clarity)), 0.85, 0.5),
       remote: first.line.remoteness,

@@ -18,7 +18,11 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
     isFaint(piece, NEEDED_CONFIDENCE[isVouched(piece) ? 'known' : 'unknown']);
   const lostItsStart = ({ line, start }: Piece) => /^[,.-]$/.test(line.text.slice(0, start));
 
-  if (words.some(({ known }) => known?.isGuess) || name.some(isHardToRead)) return 'faint';
+  if (
+    words.some(({ text, known }) => known?.isGuess && known.spelling !== text) ||
+    name.some(isHardToRead)
+  )
+    return 'faint';
   if (
     isUnfinished(joined(name)) ||
     name.some((piece) => lostItsStart(piece) || (!isVouched(piece) && mayBeCutOff(label, piece)))
@@ -28,5 +32,11 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
   const isSubstance = words.some(
     ({ known }) => known?.kind === 'substance' || known?.kind === 'foreign',
   );
-  return isSubstance && knownShare(words) > 0.7 ? undefined : 'readerUnsure';
+  const isSurelyJoined = name.slice(0, -1).every(({ text }) => isUnfinished(text));
+  return isSubstance &&
+    isSurelyJoined &&
+    knownShare(words) > 0.7 &&
+    !words.some(({ known }) => known?.isGuess)
+    ? undefined
+    : 'readerUnsure';
 }

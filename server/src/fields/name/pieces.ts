@@ -17,13 +17,16 @@ export interface Piece extends Excerpt {
   /** Its line is a hazard statement, a direction or other small print. */
   isBoilerplate: boolean;
   isCompany: boolean;
+  /** Its line is a row of a table of impurities or ingredients. */
+  isMeasured: boolean;
 }
 
 /** A purity and all after it. A lower percentage is a strength, which belongs to the name. */
-const PURITY = /(?:[,;] ?|[≥>]=? ?|\bmin\.? ?|\b(?=9\d))[\d.,+ -]*\d\+? ?%.*/gi;
+const PURITY = /(?:[,;] ?|[≥>]=? ?|\bmin\.? ?|\b(?=9[7-9]))[\d.,+ -]*\d\+? ?%.*/gi;
 const DETAILS = /\bfor \d.*|, ?\d[\d.,± ]*(?:[mµu]?g|U)\/.*|\bw\/o? .*/g;
 const TRADE_MARK = /[®™©@?"]|(?<=\p{Ll}) ?T ?M\b| TM\b/gu;
 const RUN = /[\p{L}\d([][^\t]*[\p{L}\d)\]%+-]/gu;
+const MEASURED = /[<≤=]|\b0[.,]0\d* ?%|\bmax\b|\.{3}|\[[+-]\]/i;
 const ADDRESS = /www|@\w|\.com\b/i;
 
 /** Many captions are also words of names: "Cas9 Control Pack", "Buffer pH 7.00". */
@@ -78,6 +81,7 @@ export function piecesOf(line: LabelLine, label: Label, taken: Excerpt[]): Piece
         words: nameWordsOf(text),
         clarity: clarityOf({ line, ...span }),
         isBoilerplate: boilerplate.length > 0,
+        isMeasured: MEASURED.test(rest),
         isCompany,
       };
     })

@@ -47,9 +47,12 @@ function continues(name: Piece[], last: Piece, next: Piece): boolean {
     return words.length === 1 ? !isForeign(next) : !restates(name, next);
 
   const isOneName = words.length + next.words.length <= USUAL_WORDS && !restates(name, next);
+  if (!isOneName || sizeRatio > 1.25) return false;
   // "Kit", "Agar" or "Solution" ends a name, even where it is set a little smaller.
-  const leeway = next.words.at(-1)?.known?.kind === 'product' ? 1.5 : 1.2;
-  return isOneName && sizeRatio < 1.25 && 1 / sizeRatio < leeway && knownShare(next.words) > 0.3;
+  const endsName = next.words.at(-1)?.known?.kind === 'product' && /^\P{Ll}/u.test(next.text);
+  if (endsName && next.words.length <= 2) return true;
+  const isDescription = /^\p{Ll}.*,/u.test(next.text);
+  return sizeRatio > 0.83 && !isDescription && (endsName || knownShare(next.words) > 0.3);
 }
 
 /** The piece and those that carry its name on, along the row and over the next lines. */

@@ -2,7 +2,7 @@ import { findPrintedSizes, readPrintedSize, type PrintedSize } from '@/core/quan
 
 import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
-import { blanked } from '../wording/spans';
+import { blanked, spansOf } from '../wording/spans';
 
 export interface SizeOnLabel extends PrintedSize, Excerpt {
   /** Set when the unit's letters were misread or lost: what else it may be. */
@@ -16,7 +16,7 @@ const alone = (unit: string) => new RegExp(String.raw`(?<=^\W*)${AMOUNT} ?${unit
 
 /** How units are misread, and what they may have been, likeliest first. */
 const MISREAD_UNITS: [RegExp, string, ...string[]][] = [
-  [alone(String.raw`(?<!\d\d ?)[1I|]`), 'L'],
+  [alone(String.raw`(?<!\d\d ?)[1I|!]`), 'L'],
   [alone('[9q]'), 'g'],
   [alone('m'), 'mL', 'mg'],
   [before('(?:mi|mt|rnl|nl)'), 'mL'],
@@ -27,7 +27,10 @@ const MISREAD_UNITS: [RegExp, string, ...string[]][] = [
 ];
 /** The tail of a µ is easily lost, and no bottle holds this many litres. */
 const TOO_MANY_LITRES = 50;
-const SOLD_IN_MICROGRAMS = /antibod|anti-|recombinant|[mµu]g\/[mµu]l|-[278]0 ?°/i;
+const SOLD_IN_MICROGRAMS = /antibod|anti-|recombinant|-[278]0 ?°/i;
+
+/** "For 10 mL" is an instruction, but "for 100 tests" is a size. */
+const ENOUGH_FOR = /\b(?:for|pour|para|f.r)(?= \d+ ?(?:test|assay|reac|prep|rxn))/gi;
 
 /** Undoes the misreadings that leave no doubt ("5OO g", "2 Itrs", "50 m1"), index for index. */
 const legible = (text: string) =>
@@ -49,8 +52,12 @@ function withLostPrefix(size: SizeOnLabel, { rawText }: Label): SizeOnLabel {
 }
 
 function sizesIn(line: LabelLine, label: Label): SizeOnLabel[] {
-  const words = [...label.wording, ...label.captions.filter(({ kind }) => kind === 'size')];
-  const text = legible(blanked(line.text, onLine(line, words)));
+  const words = [...label.wording, ...label.captions].filter(
+    ({ kind }) => kind === 'size' || kind === 'boilerplate',
+  );
+  const text = legible(
+    blanked(line.text, [...onLine(line, words), ...spansOf(ENOUGH_FOR, line.text)]),
+  );
   const sizes = findPrintedSizes(text).map((size) => withLostPrefix({ line, ...size }, label));
   if (sizes.length > 0) return sizes;
 

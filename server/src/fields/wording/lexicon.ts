@@ -35,8 +35,8 @@ export interface KnownWord {
 const SHORTEST_SYSTEMATIC_NAME = 6;
 /** What it costs to spell a word from parts, in letters. A dearer spelling is a coincidence. */
 const COSTS = { stem: 0.1, affix: 0.5, changedLetter: 1.2, mostPerLetter: 0.62 };
-const ENGLISH_ENDING =
-  /(?:[aeiyo]ne|ate|ite|ide|yde|ase|ose|ile|ole?|yl|ic|ous|ium|oxy|in|al|ro|mo)$/;
+const FOREIGN_ENDING =
+  /(?:[ai]t[oa]?|id[oa]?|ic[oa]|[aeo]n[oa]?|ina|uro|eto|il[oa]?|io|[ao]sa|ique|ure)$/;
 
 const trieOfWords = <Kind extends string>(table: Record<Kind, string[]>) =>
   trieOf(byHeading(table).map(([spelling, kind]) => [bonesOf(spelling), { spelling, kind }]));
@@ -52,6 +52,13 @@ const outlineOf = (word: string) =>
     .filter((letter) => !THIN_LETTERS.includes(letter))
     .map((letter) => SIMILAR_LETTERS.find((group) => group.includes(letter)) ?? letter)
     .join();
+
+/** The last vowels tell butanal from butanol, and lactosa from lactose. */
+const endingOf = (word: string) =>
+  plainPrint(word)
+    .slice(-3)
+    .replace(/c$/, 'e')
+    .replace(/[^aeo]/g, '');
 
 function listedWord(word: string): KnownWord | undefined {
   const [listed] = nearestTo(wholeWords, bonesOf(word), 0);
@@ -78,7 +85,7 @@ function systematicName(word: string): KnownWord | undefined {
   const { spelling, cost = Infinity } = cheapest[bones.length] ?? {};
   if (!spelling || cost > COSTS.mostPerLetter * bones.length) return undefined;
   return {
-    kind: ENGLISH_ENDING.test(spelling) ? 'substance' : 'foreign',
+    kind: FOREIGN_ENDING.test(spelling) ? 'foreign' : 'substance',
     spelling,
     isGuess: spelling !== plain,
   };
@@ -88,9 +95,10 @@ function misreadWord(word: string): KnownWord | undefined {
   const near = nearestTo(wholeWords, bonesOf(word), slipsAllowedIn(word.length + 2));
   // Blur turns "hydroxide" into "hydroxde", but never "insulin" into "inulin".
   const [listed, rival] = near.filter(({ spelling }) => outlineOf(spelling) === outlineOf(word));
-  if (listed && plainPrint(word).replace(/[ao]$/, 'e') === listed.spelling)
-    return { kind: 'foreign', spelling: word, isGuess: true };
-  if (listed && !rival && word.length > 4) return { ...listed, isGuess: true };
+
+  const isMendable =
+    listed && !rival && word.length > 4 && endingOf(listed.spelling) === endingOf(word);
+  if (isMendable) return { ...listed, isGuess: true };
   const [like] = word.length > 6 ? near : [listed];
   return like && { kind: like.kind, spelling: word, isGuess: true };
 }

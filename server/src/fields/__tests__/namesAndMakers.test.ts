@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { read } from './printedLabel';
+
+const FINE_PRINT =
+  '\n~Causes serious eye irritation.\n~Keep container tightly closed.\n~Made in Spain';
+const nameIn = (rows) => read(rows + FINE_PRINT).reagentName;
+const makerIn = (rows) => read(`^Sodium acetate\nLot K48273\n${rows}${FINE_PRINT}`).manufacturer;
+
+test('leaves grades, purities and signal words out of the name', () => {
+  assert.equal(nameIn('!EMSURE®\n!DANGER\n^Barium nitrate for analysis'), 'Barium nitrate');
+  assert.equal(nameIn('^Cyclohexanone, 99+%, extra pure'), 'Cyclohexanone');
+  assert.equal(nameIn('^Nitric acid 65%'), 'Nitric acid 65%');
+});
+
+test('joins a name that wraps or hyphenates, but not its translations', () => {
+  assert.equal(nameIn('^Lithium\n^bromide\n^Lithiumbromid'), 'Lithium bromide');
+  assert.equal(nameIn('^Tetramethyl-\n^ammonium iodide'), 'Tetramethylammonium iodide');
+  assert.equal(nameIn('^Acide formique\n^Formic acid\n^Ácido fórmico'), 'Formic acid');
+});
+
+test('mends look-alike letters in the name and never in the raw text', () => {
+  const { reagentName, rawText } = read('^Dimethyi carbonate');
+  assert.deepEqual([reagentName, rawText], ['Dimethyl carbonate', 'Dimethyi carbonate']);
+  assert.equal(nameIn('^Cobalt(ll) chlorlde'), 'Cobalt(II) chloride');
+  assert.equal(nameIn('^S0DIUM HYDROXDE'), 'SODIUM HYDROXIDE');
+});
+
+test('never mends one substance into another', () => {
+  for (const name of [
+    'Inulin',
+    'Sodium sulfite',
+    'Butanal',
+    'Hexene',
+    'Lactosa',
+    'Ethyl carboxylate',
+    'Cystine',
+    'Thymine',
+    'Fluorene',
+    'Aniline',
+    'Oxalyl chloride',
+  ]) {
+    assert.equal(nameIn(`^${name}`), name);
+  }
+});
+
+test('knows a listed maker by a misread name, an alias or its domain', () => {
+  for (const print of ['SIGMA-ALORICH', 'Aldrich Chemistry', 'sigmaaldrich.com']) {
+    assert.equal(makerIn(print), 'Sigma-Aldrich', print);
+  }
+});
+
+test('prefers the brand to its owner', () => {
+  assert.equal(makerIn('^invitrogen\nby Thermo Fisher Scientific'), 'Invitrogen');
+});
+
+test('finds an unlisted maker by its legal form, its trade, its caption or its domain', () => {
+  assert.equal(makerIn('~Brandt & Weller GmbH, 20457 Hamburg'), 'Brandt & Weller');
+  assert.equal(makerIn('Tasman Biosciences'), 'Tasman Biosciences');
+  assert.equal(makerIn('Manufactured by: Okapi Salts, Nairobi'), 'Okapi Salts');
+  assert.equal(makerIn('~www.veloria.com'), 'veloria');
+});
+
+test('doubts a maker that only a product line gives away', () => {
+  const { manufacturer, uncertain } = read('^ROTIPURAN®\n^Toluene');
+  assert.equal(manufacturer, 'Carl Roth');
+  assert.ok(uncertain.includes('manufacturer'));
+});
