@@ -12,7 +12,8 @@ export const TRADE_WORDS = words(`
   Laboratories Laboratoires Laboratorios Scientific Científica Sciences Science Biosciences Bioscience
   Lifesciences Biotech Biotec Biotechnology Biotechnologies Biologicals Biochemicals Biochem Biomedicals
   Biomedical Biosystems Diagnostics Diagnóstica Pharma Pharmaceuticals Healthcare Technologies
-  Industries Enterprises Instruments Genomics Organics Specialities Traders`);
+  Industries Enterprises Instruments Genomics Organics Specialities Traders Technology Industry
+  International Group Laborchemie Supplies Therapeutics Medical Reactivos`);
 
 /** What ends a company's name in Chinese and Japanese. */
 export const EAST_ASIAN_FORMS = words('有限公司 有限责任公司 株式会社 试剂厂 化工厂');

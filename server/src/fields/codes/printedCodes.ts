@@ -68,4 +68,6 @@ function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
 }
 
 export const findPrintedCodes = (label: Label) =>
-  label.lines.flatMap((line) => codesIn(line, label));
+  label.lines
+    .filter((line) => /\d/.test(line.text) || onLine(line, label.slots).length > 0)
+    .flatMap((line) => codesIn(line, label));

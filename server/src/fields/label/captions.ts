@@ -19,6 +19,8 @@ const CAPTION_PLACE =
 const findListed = phraseFinder(byHeading(CAPTIONS));
 const commonest = trieOf(COMMONEST_CAPTIONS.map(([word, kind]) => [bonesOf(word), kind]));
 
+export const takesWords = ({ kind }: Caption) => kind === 'name' || kind === 'maker';
+
 function listedCaptions(line: LabelLine): Caption[] {
   return findListed(line.text).map(({ meaning, length, slips, start, end }) => {
     const isTerse = length <= 2 && !/^[^ -~]|^.{2,4} ?[:#]/.test(line.text.slice(start));

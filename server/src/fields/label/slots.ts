@@ -2,7 +2,7 @@ import { sharedWidth, type Box } from '../../transcript/geometry';
 import { bestBy } from '../../transcript/statistics';
 import { ramp } from '../ramp';
 import { spansOf } from '../wording/spans';
-import type { Caption } from './captions';
+import { takesWords, type Caption } from './captions';
 import { boxPairs, onLine, textOf, wholeOf, type Excerpt, type LabelLine } from './excerpt';
 
 /** Text that begins where a caption's value would, and runs to the next caption. */
@@ -15,10 +15,12 @@ export interface Slot extends Excerpt {
 type Fit = (caption: Box, value: Box) => number;
 
 const LEADER = /^(?:[^\p{L}\p{N}<>≤≥+-]|-+(?!\d)|N[o°º]?[.°º:]|No\b|(?:YY|MM|DD|AA|JJ)+\b)*/u;
-const HOLDS_VALUE = /\d|\b[A-Z]{4}/;
 
+const holdsValue = (slot: Slot) =>
+  (takesWords(slot.caption) ? /\p{L}{2}/u : /\d|\b[A-Z]{4}/).test(textOf(slot));
 const isFilled = (slot: Slot) =>
-  slot.strength > 0.7 * slot.caption.certainty && /^.{0,9}\d/.test(textOf(slot));
+  slot.strength > 0.7 * slot.caption.certainty &&
+  holdsValue({ ...slot, end: Math.min(slot.end, slot.start + 10) });
 
 const heightOf = (a: Box, b: Box) => (a.height + b.height) / 2;
 
@@ -71,7 +73,7 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
       const isTranslated = onLine(caption.line, captions).some(
         ({ kind, start }) => kind === caption.kind && start === after.start,
       );
-      if (isTranslated || HOLDS_VALUE.test(textOf(after))) return [after];
+      if (isTranslated || holdsValue(after)) return [after];
       const right = after.end === caption.line.text.length ? slotBeside(caption, toTheRight) : [];
       if (right.some(isFilled)) {
         return [after, ...right];

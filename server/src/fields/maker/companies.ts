@@ -9,7 +9,7 @@ import type { Label } from '../label/label';
 import { byHeading, phraseFinder } from '../wording/phraseFinder';
 import { blanked, spansOf } from '../wording/spans';
 
-export interface Company extends Excerpt {
+interface Company extends Excerpt {
   hasLegalForm: boolean;
   hasTradeWord: boolean;
 }

@@ -17,6 +17,8 @@ const WEIGHTS = {
   smallPrint: -1,
   /** Translations and synonyms come after the name. */
   firstNamed: 1.2,
+  /** No headline has a known word, so the name is a coined one. */
+  coined: 1.4,
   foreign: -1,
   /** "Potassium" or "Reagent" alone is more likely a scrap of a name than all of one. */
   scrap: -2,
@@ -80,6 +82,7 @@ export function nameCandidates(label: Label, taken: Excerpt[]): Candidate[] {
       largestPrint: ramp(sizeOf(name) / headline.size, 0.5, 1),
       smallPrint: ramp(sizeOf(name), 1, 0.7),
       firstNamed: name.some((piece) => piece === headline.first),
+      coined: !headline.first && ramp(sizeOf(name) / headline.size, 0.7, 1),
       foreign: name.some(isForeign),
       scrap: !/[\d\s-]/.test(text) && (isUnfinished(text) || words[0]?.known?.kind === 'product'),
       boilerplate: first.isBoilerplate,

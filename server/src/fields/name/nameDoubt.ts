@@ -1,13 +1,16 @@
 import type { DoubtReason } from '@/core/contract';
 
+import { textOf } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { isFaint, mayBeCutOff } from '../label/legibility';
+import { lookUpWord } from '../wording/lexicon';
+import { covers, spansOf } from '../wording/spans';
 import { knownShare } from './nameWords';
 import type { Piece } from './pieces';
 import { isForeign, isUnfinished, joined } from './wrapping';
 
-/** The vocabulary vouches for the words that it knows, so they need less of the model's belief. */
-const NEEDED_CONFIDENCE = { known: 0.5, unknown: 0.85 };
+/** For numbers and unknown words. The vocabulary vouches for the rest. */
+const NEEDED_CONFIDENCE = 0.85;
 
 /** Why a person should compare this name with the label, if they should. */
 export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined {
@@ -15,7 +18,12 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
   const isVouched = (piece: Piece) =>
     knownShare(piece.words) === 1 && !isForeign(piece) && !/[\d(]/.test(piece.text);
   const isHardToRead = (piece: Piece) =>
-    isFaint(piece, NEEDED_CONFIDENCE[isVouched(piece) ? 'known' : 'unknown']);
+    spansOf(/\p{L}+|\d+/gu, piece.line.text)
+      .filter((span) => covers(piece, span))
+      .some((span) => {
+        const word = { line: piece.line, ...span };
+        return lookUpWord(textOf(word))?.isGuess !== false && isFaint(word, NEEDED_CONFIDENCE);
+      });
   const lostItsStart = ({ line, start }: Piece) => /^[,.-]$/.test(line.text.slice(0, start));
 
   if (

@@ -1,7 +1,7 @@
 import { findPrintedSizes } from '@/core/quantity';
 
 import { partition } from '../../transcript/statistics';
-import type { Caption } from '../label/captions';
+import { takesWords, type Caption } from '../label/captions';
 import { onLine, textOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { clarityOf } from '../label/legibility';
@@ -27,6 +27,8 @@ const DETAILS = /\bfor \d.*|, ?\d[\d.,± ]*(?:[mµu]?g|U)\/.*|\bw\/o? .*/g;
 const TRADE_MARK = /[®™©@?"]|(?<=\p{Ll}) ?T ?M\b| TM\b/gu;
 const RUN = /[\p{L}\d([][^\t]*[\p{L}\d)\]%+-]/gu;
 const MEASURED = /[<≤=]|\b0[.,]0\d* ?%|\bmax\b|\.{3}|\[[+-]\]/i;
+/** In print this large, a word such as "Dissolved" or "Density" may well be part of a name. */
+const HEADLINE_SIZE = 1.1;
 const ADDRESS = /www|@\w|\.com\b/i;
 
 /** Many captions are also words of names: "Cas9 Control Pack", "Buffer pH 7.00". */
@@ -39,7 +41,7 @@ function actsAsCaption(caption: Caption): boolean {
   return (
     /^\W*[:#]|^\W*\S*\d\S*\d/.test(after) ||
     !/\p{L}{3}/u.test(before + after) ||
-    ['name', 'maker'].includes(caption.kind)
+    takesWords(caption)
   );
 }
 
@@ -56,6 +58,7 @@ export function piecesOf(line: LabelLine, label: Label, taken: Excerpt[]): Piece
     onLine(line, label.wording),
     ({ kind }) => kind === 'grade',
   );
+  if (boilerplate.length > 0 && line.size < HEADLINE_SIZE) return [];
   const rest = blanked(line.text, [
     ...captions,
     ...values,

@@ -32,23 +32,33 @@ export function trieOf<T>(keyed: Iterable<readonly [string, T]>): Trie<T> {
   return root;
 }
 
+interface Search<T> {
+  text: string;
+  start: number;
+  maxSlips: number;
+  found: Prefix<T>[];
+}
+
+function walk<T>(search: Search<T>, node: Trie<T>, end: number, slips: number) {
+  const { text, start, maxSlips, found } = search;
+  for (const entry of node.entries) found.push({ entry, end, slips });
+  const exact = node.branches.get(text.charAt(end));
+  if (exact) walk(search, exact, end + 1, slips);
+  if (slips === maxSlips || end - start < slips * CHARACTERS_PER_SLIP) return;
+
+  const goesOn = end < text.length;
+  if (goesOn && end > start && node.branches.size > 0) walk(search, node, end + 1, slips + 1);
+  for (const branch of node.branches.values()) {
+    if (branch === exact) continue;
+    walk(search, branch, end, slips + 1);
+    if (goesOn) walk(search, branch, end + 1, slips + 1);
+  }
+}
+
 /** Every entry whose key stands in `text` at `start`, give or take some slips. */
 export function prefixesAt<T>(root: Trie<T>, text: string, start: number, maxSlips = 0) {
   const found: Prefix<T>[] = [];
-  const walk = (node: Trie<T>, end: number, slips: number) => {
-    for (const entry of node.entries) found.push({ entry, end, slips });
-    const exact = node.branches.get(text.charAt(end));
-    if (exact) walk(exact, end + 1, slips);
-    if (slips === maxSlips || end - start < slips * CHARACTERS_PER_SLIP) return;
-    const more = end < text.length;
-    if (more && node !== root && node.branches.size > 0) walk(node, end + 1, slips + 1);
-    for (const branch of node.branches.values()) {
-      if (branch === exact) continue;
-      walk(branch, end, slips + 1);
-      if (more) walk(branch, end + 1, slips + 1);
-    }
-  };
-  walk(root, start, 0);
+  walk({ text, start, maxSlips, found }, root, start, 0);
   return found;
 }
 
