@@ -64,8 +64,9 @@ export function useExtraction(scanId: string) {
 
   return {
     running: last?.variables === 'start' && last.status === 'pending',
-    /** Also for a re-extract, whose failure the scan itself does not keep. */
-    failure: typeof last?.data === 'object' ? failureWording[last.data.failure] : null,
+    /** A failure that the scan does not keep as its `errorMessage`, such as a re-extract's. */
+    failure:
+      typeof last?.data === 'object' && !last.data.noted ? failureWording[last.data.failure] : null,
     /** Resolves to whether a reading was stored. */
     start: async () => (await send(scanId, 'start')) === 'read',
     /** Resolves to whether the scan could be put back; a failed one becomes a draft. */

@@ -1,4 +1,5 @@
 import type { Draft } from '@/core/draft';
+import { storageFaultOf } from '@/core/storageFault';
 
 import type { AppServices } from '../appServices';
 import { addPhotos } from './addPhotos';
@@ -15,7 +16,10 @@ export async function openLibrary(
   try {
     await files.remove([PICK_NOTE]);
     await files.append(PICK_NOTE, JSON.stringify(draft));
-    return await photoLibrary.pick(limit);
+    return await photoLibrary.pick(limit).catch((error: unknown) => {
+      if (storageFaultOf(error) === 'full') throw error;
+      return 'unopened' as const;
+    });
   } finally {
     await files.remove([PICK_NOTE]).catch(() => {});
   }

@@ -7,8 +7,8 @@ import { takeReading } from '../review/takeReading';
 import { moveStatus } from './moveStatus';
 import { requestReading } from './requestReading';
 
-/** `dropped`: cancelled, deleted or never sent. */
-export type ExtractionOutcome = 'read' | 'dropped' | { failure: ExtractionFailure };
+/** `dropped`: cancelled, deleted or never sent. `noted`: the scan keeps it as its error. */
+export type ExtractionOutcome = 'read' | 'dropped' | { failure: ExtractionFailure; noted: boolean };
 
 export interface RunningExtraction {
   controller: AbortController;
@@ -44,8 +44,10 @@ async function readAndStore(
     if (signal.aborted) return 'dropped';
     const failure = failureOf(error);
     // Should this write fail too, the outcome still tells the user and the next start mends the row.
-    await db.write((sql) => moveStatus(sql, id, 'fail', failureWording[failure])).catch(() => {});
-    return { failure };
+    const scan = await db
+      .write((sql) => moveStatus(sql, id, 'fail', failureWording[failure]))
+      .catch(() => null);
+    return { failure, noted: scan?.errorMessage === failureWording[failure] };
   }
 }
 
@@ -83,6 +85,6 @@ export async function cancelExtraction(
     await services.db.write((sql) => moveStatus(sql, id, 'cancel'));
     return 'dropped';
   } catch (error) {
-    return { failure: failureOf(error) };
+    return { failure: failureOf(error), noted: false };
   }
 }

@@ -12,6 +12,7 @@ import type { NewScan } from '@/ui/newScan/useNewScan';
 import { darkTheme, overPhoto, space } from '@/ui/theme';
 
 import { CameraControls } from './CameraControls';
+import { expose } from './expose';
 import { Viewfinder } from './Viewfinder';
 
 // About twice as close. iOS reads `zoom` as a power of the lens's limit, Android as a share of it.
@@ -29,7 +30,7 @@ export function CameraSheet({ scan }: { scan: NewScan }) {
 
   async function shoot() {
     setShooting(true);
-    await scan.shoot(async () => (await camera.current?.takePictureAsync())?.uri);
+    await scan.shoot(() => expose(camera.current));
     setShooting(false);
   }
 

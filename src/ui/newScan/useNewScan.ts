@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { MOST_PHOTOS } from '@/core/draft';
 import { SCAN_MODES, type ScanMode } from '@/core/photoRules';
@@ -8,15 +8,23 @@ import { usePermissions } from '@/hooks/permissions';
 
 import type { Problem } from './Problems';
 
+// How long the library or a permission prompt may take to cover the button that opened it.
+const OPENING_MS = 1000;
+
+// Outlives the screen, so that "Save and scan next" goes straight back to the camera.
+let lastPhotoWasShot = false;
+
 /** The draft on New scan, and all that the screen and its camera can do to it. */
 export function useNewScan() {
   const params = useLocalSearchParams<{ id?: string; mode?: string }>();
   const draft = useDraft({ id: params.id, mode: SCAN_MODES.find((mode) => mode === params.mode) });
   const { askForCamera } = usePermissions();
   const [problems, setProblems] = useState<Problem[]>([]);
-  const [cameraOpen, setCameraOpen] = useState(false);
+  const nextBottle = params.mode !== undefined && params.id === undefined;
+  const [cameraOpen, setCameraOpen] = useState(nextBottle && lastPhotoWasShot);
   const [gainedPhotos, setGainedPhotos] = useState(false);
   const [secondPhoto, setSecondPhoto] = useState(false);
+  const openingSince = useRef(0);
 
   async function attempt(action: () => Promise<unknown>) {
     setProblems([]);
@@ -30,7 +38,8 @@ export function useNewScan() {
     return attempt(change);
   }
 
-  function add(uris: string[]) {
+  function add(uris: string[], source: 'camera' | 'library') {
+    lastPhotoWasShot = source === 'camera';
     if (draft.mode === 'standard') setCameraOpen(false);
     return edit(async () => {
       setGainedPhotos(true);
@@ -41,8 +50,11 @@ export function useNewScan() {
   }
 
   async function ifRoom(action: () => Promise<unknown>) {
-    if (draft.images.length >= MOST_PHOTOS) setProblems(['tooMany']);
-    else await attempt(action);
+    if (draft.images.length >= MOST_PHOTOS) return setProblems(['tooMany']);
+    if (Date.now() - openingSince.current < OPENING_MS) return;
+    openingSince.current = Date.now();
+    await attempt(action);
+    openingSince.current = 0;
   }
 
   return {
@@ -59,7 +71,8 @@ export function useNewScan() {
       ifRoom(async () => {
         const picked = await draft.pick();
         if (picked === 'denied') setProblems(['libraryDenied']);
-        else if (picked.length > 0) await add(picked);
+        else if (picked === 'unopened') setProblems(['notAnImage']);
+        else if (picked.length > 0) await add(picked, 'library');
       }),
     openCamera: () =>
       ifRoom(async () => {
@@ -69,8 +82,8 @@ export function useNewScan() {
       }),
     shoot: (expose: () => Promise<string | undefined>) =>
       ifRoom(async () => {
-        const uri = await expose().catch(() => undefined);
-        if (uri) await add([uri]);
+        const uri = await expose();
+        if (uri) await add([uri], 'camera');
         else setProblems(['shotFailed']);
       }),
     closeCamera(problem?: Problem) {
