@@ -20,9 +20,11 @@ export const MIGRATIONS = [
     modelVersion TEXT,
     photosRemovedAt TEXT,
     review TEXT NOT NULL DEFAULT '{}',
-    rawText TEXT NOT NULL DEFAULT ''
+    rawText TEXT NOT NULL DEFAULT '',
+    searchText TEXT NOT NULL DEFAULT ''
   );
-  CREATE INDEX scans_by_age ON scans (createdAt);
+  -- Holds the search text, so that a search reads no row but those that it lists.
+  CREATE INDEX scans_by_age ON scans (createdAt, id, searchText);
   CREATE INDEX scans_by_status ON scans (status);
   CREATE INDEX scans_by_lot ON scans (upper(replace(lotNumber, ' ', '')));
 

@@ -1,5 +1,6 @@
 import type { ScanMode } from '@/core/photoRules';
 import type { ScanRecord } from '@/core/scan';
+import { searchableText } from '@/core/search/terms';
 import type { Sql } from '@/db/sql';
 
 import { listImages } from './images';
@@ -8,6 +9,7 @@ import { listMetadata } from './metadata';
 type ScanColumns = Omit<ScanRecord, 'images' | 'metadata' | 'uncertainFields' | 'review'> & {
   uncertainFields: string;
   review: string;
+  searchText: string;
 };
 
 export async function insertDraft(sql: Sql, id: string, mode: ScanMode, now: string) {
@@ -20,8 +22,9 @@ export async function insertDraft(sql: Sql, id: string, mode: ScanMode, now: str
 export async function findRecord(sql: Sql, id: string): Promise<ScanRecord | null> {
   const [row] = await sql.rows<ScanColumns>('SELECT * FROM scans WHERE id = ?', [id]);
   if (!row) return null;
+  const { searchText, ...scan } = row;
   return {
-    ...row,
+    ...scan,
     uncertainFields: JSON.parse(row.uncertainFields),
     review: JSON.parse(row.review),
     images: await listImages(sql, id),
@@ -35,6 +38,7 @@ export async function updateScan(sql: Sql, { id, images, metadata, ...scan }: Sc
     ...scan,
     uncertainFields: JSON.stringify(scan.uncertainFields),
     review: JSON.stringify(scan.review),
+    searchText: searchableText(scan),
   };
   const assignments = Object.keys(columns).map((column) => `${column} = ?`);
   await sql.run(`UPDATE scans SET ${assignments.join(', ')} WHERE id = ?`, [

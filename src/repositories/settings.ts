@@ -6,3 +6,12 @@ export async function loadSettings(sql: Sql): Promise<Settings> {
   const stored = Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
   return { ...DEFAULT_SETTINGS, ...stored };
 }
+
+export async function storeSettings(sql: Sql, changed: Partial<Settings>) {
+  for (const [name, value] of Object.entries(changed)) {
+    await sql.run('REPLACE INTO settings (name, value) VALUES (?, ?)', [
+      name,
+      JSON.stringify(value),
+    ]);
+  }
+}
