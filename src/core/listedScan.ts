@@ -5,3 +5,8 @@ export interface ListedScan extends Scan {
   thumbnailUri: string | null;
   photoCount: number;
 }
+
+/** Whether the scan has been read or typed, and so has fields to show. */
+export function hasRecord({ status }: ListedScan): boolean {
+  return status === 'extracted' || status === 'confirmed';
+}

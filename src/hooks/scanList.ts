@@ -9,8 +9,8 @@ const PAGE_SIZE = 40;
 
 export type ScanList = ReturnType<typeof useScanList>;
 
-/** The scans that match, a page at a time. While not `live`, the list is left as it is. */
-export function useScanList(search: string, live = true) {
+/** The scans that match, a page at a time. */
+export function useScanList(search: string) {
   const { db } = useServices();
   const query = useInfiniteQuery({
     queryKey: [SCANS_KEY, 'list', search],
@@ -25,7 +25,6 @@ export function useScanList(search: string, live = true) {
     placeholderData: keepPreviousData,
     // A kept result could bring a deleted scan back for a moment.
     gcTime: 0,
-    enabled: live,
   });
   const { data, error, hasNextPage, fetchNextPage, refetch } = query;
 
@@ -51,13 +50,12 @@ export function useMatchingIds(search: string, enabled = true) {
   });
 }
 
-export function useMatchCount(search: string, enabled: boolean): number | undefined {
+export function useMatchCount(search: string): number | undefined {
   const { db } = useServices();
   return useQuery({
     queryKey: [SCANS_KEY, 'count', search],
     queryFn: ({ signal }) =>
       db.read(async (sql) => (signal.aborted ? 0 : countMatches(sql, search))),
     placeholderData: keepPreviousData,
-    enabled,
   }).data;
 }

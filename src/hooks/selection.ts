@@ -16,9 +16,16 @@ export function setTicked(ids: string[], ticked: boolean) {
   ticks.set(next);
 }
 
-/** The ticked scans that still exist and match `search`, newest first. */
-export function useSelectedIds(search = ''): string[] {
+/** The ticked scans that still exist, newest first. */
+export function useSelectedIds(): string[] {
   const ticked = useTicks();
-  const { data: ids } = useMatchingIds(search, ticked !== null);
+  const { data: ids } = useMatchingIds('', ticked !== null);
   return useMemo(() => (ticked && ids?.filter((id) => ticked.has(id))) ?? [], [ids, ticked]);
+}
+
+/** How many of the scans the search leaves out; undefined while that is looked up. */
+export function useHiddenCount(ids: string[], search: string): number | undefined {
+  const { data: matches } = useMatchingIds(search);
+  const shown = useMemo(() => matches && new Set(matches), [matches]);
+  return shown && ids.filter((id) => !shown.has(id)).length;
 }

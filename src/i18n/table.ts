@@ -1,0 +1,9 @@
+export const tableText = {
+  label: 'Records',
+  doubtful: 'To check',
+  blank: '–',
+  empty: {
+    title: 'Nothing in the table yet',
+    body: 'Each label that you scan becomes a row here, with a column for every field.',
+  },
+};

@@ -1,0 +1,27 @@
+import { useIsFocused } from 'expo-router';
+
+import { useScanList } from '@/hooks/scanList';
+import { useSearch } from '@/hooks/search';
+import { commonText } from '@/i18n/common';
+import { tableText } from '@/i18n/table';
+import { ActionButton } from '@/ui/components/ActionButton';
+import { Page } from '@/ui/components/Page';
+import { PageMessage } from '@/ui/components/PageMessage';
+import { exportAction } from '@/ui/scans/exportAction';
+import { ListOutcome } from '@/ui/search/ListOutcome';
+import { SearchHeader } from '@/ui/search/SearchHeader';
+
+import { Grid } from './Grid';
+
+export function TableScreen() {
+  const list = useScanList(useSearch());
+
+  return (
+    <Page title={commonText.tabs.table} tools={<ActionButton kind="link" {...exportAction} />}>
+      <SearchHeader list={list} />
+      <ListOutcome list={list} empty={<PageMessage icon="table" {...tableText.empty} />}>
+        <Grid list={list} inSight={useIsFocused()} />
+      </ListOutcome>
+    </Page>
+  );
+}

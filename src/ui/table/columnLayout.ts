@@ -1,0 +1,33 @@
+import { SCAN_COLUMNS, type Column } from '@/core/columns';
+import { space } from '@/ui/theme';
+
+// At the normal text size. The mono face that codes are set in runs wider.
+const CHARACTER_WIDTH = { code: 9, other: 7.5 };
+
+export const TABLE_COLUMNS = SCAN_COLUMNS.filter((column) => !column.exportOnly);
+
+function textWidth({ kind, width }: Column): number {
+  return width * CHARACTER_WIDTH[kind === 'code' ? kind : 'other'];
+}
+
+export function tableWidth(fontScale: number): number {
+  return TABLE_COLUMNS.reduce(
+    (sum, column) => sum + textWidth(column) * fontScale + 2 * space.md,
+    2 * space.xs,
+  );
+}
+
+export const rowLayout = { flexDirection: 'row', paddingHorizontal: space.xs } as const;
+
+/** On a wide screen, columns share the spare room in proportion. */
+export function cellLayout(column: Column) {
+  return {
+    flex: textWidth(column),
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: column.kind === 'number' ? 'flex-end' : 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  } as const;
+}
