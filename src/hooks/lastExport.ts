@@ -4,11 +4,10 @@ import { findLastExportTime } from '@/repositories/exportJobs';
 
 import { SCANS_KEY, useServices } from './services';
 
+export const LAST_EXPORT_KEY = [SCANS_KEY, 'lastExport'];
+
 /** Undefined while it is looked up; null when nothing has been exported. */
 export function useLastExportTime(): string | null | undefined {
   const { db } = useServices();
-  return useQuery({
-    queryKey: [SCANS_KEY, 'lastExport'],
-    queryFn: () => db.read(findLastExportTime),
-  }).data;
+  return useQuery({ queryKey: LAST_EXPORT_KEY, queryFn: () => db.read(findLastExportTime) }).data;
 }

@@ -48,6 +48,6 @@ export function listOutlines(sql: Sql): Promise<ScanOutline[]> {
     `SELECT id, status, catalogNumber, lotNumber,
        json_array_length(uncertainFields) + ${METADATA_DOUBTED} AS markerCount,
        (SELECT count(*) FROM scan_images WHERE scanId = scans.id) AS photoCount
-     FROM scans ORDER BY createdAt DESC`,
+     FROM scans ORDER BY createdAt DESC, id DESC`,
   );
 }
