@@ -22,7 +22,7 @@ export interface ChosenFields {
 export function chooseFields(label: Label, mentions: Mention[]): ChosenFields {
   const claims = barcodeClaims(label.photos);
   const decide = (field: Field, choice?: Choice) =>
-    checkAgainstBarcodes(field, settle(field, choice), claims);
+    checkAgainstBarcodes(field, settle(field, choice), claims, label.rawText);
 
   const makers = makerCandidates(label, mentions);
   const mentionsScoring = (least: number) =>

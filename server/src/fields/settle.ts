@@ -42,9 +42,7 @@ export function settle(
   // A convincing rival that is never in the same photo may be on another bottle altogether.
   const elsewhere = distinct.filter(
     (rival) =>
-      rival.score >= CONVINCING &&
-      rival.excerpts.length > 0 &&
-      chosen.excerpts.length > 0 &&
+      rival.score >= Math.min(CONVINCING, chosen.score - CLOSE_CALL) &&
       !viewsOf(rival).some((view) => viewsOf(chosen).includes(view)),
   );
   const disputed = [

@@ -18,6 +18,12 @@ test('a barcode fills fields that the print lacks', () => {
   assert.ok(reading.evidence.lotNumber.place);
 });
 
+test('a value known only from a barcode is in doubt until the print bears that barcode out', () => {
+  const barcode = gs1('10K48273\x1d24055721');
+  assert.deepEqual(lotOf(read('^Sodium acetate', barcode)), ['K48273', 'notOnPhoto']);
+  assert.deepEqual(lotOf(read('^Sodium acetate\nREF 55721', barcode)), ['K48273', undefined]);
+});
+
 test('a barcode that agrees settles a doubt', () => {
   const reading = readPhotos(withLot('K08273', gs1('10K08273')));
   assert.deepEqual(lotOf(reading), ['K08273', undefined]);
@@ -49,7 +55,7 @@ test('views vote, and a close vote is flagged with both readings', () => {
 
 test('photos of two different labels are flagged and never blended', () => {
   const other = photoOfLabel('^Boric acid\nCat. No. 90346\nLot TX-5529\nStore in a dry place');
-  const reading = readPhotos(withLot('K48273'), other, withLot('K48273'));
+  const reading = readPhotos(withLot('K48273', gs1('10K48273')), other, withLot('K48273'));
   const both = {
     reagentName: ['Boric acid', 'Sodium acetate'],
     catalogNumber: ['55721', '90346'],

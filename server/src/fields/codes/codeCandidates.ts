@@ -4,7 +4,7 @@ import { barcodeVerdict } from '../barcodeCheck';
 import { PLAUSIBLE, weigh, type Candidate } from '../candidate';
 import { onLine } from '../label/excerpt';
 import { captionsOn, type Label } from '../label/label';
-import { clarityOf } from '../label/legibility';
+import { clarityOf, wholeSightings } from '../label/legibility';
 import { ramp } from '../ramp';
 import { codeDoubt } from './codeDoubt';
 import { packSuffixOf, withPackSuffixMended } from './packSuffix';
@@ -17,6 +17,7 @@ const SHARED_WEIGHTS = {
   barcode: 5,
   /** A barcode holds it, without saying what it is. */
   encoded: 1,
+  seenAgain: 1,
   makerShape: 2.5,
   nearMakerShape: 1.3,
   decoy: -4.5,
@@ -99,15 +100,18 @@ export function codeCandidates(label: Label, makers: Maker[], claims: BarcodeCla
       packSuffix: packSuffixOf(text) !== undefined,
       largePrint: ramp(code.line.size, 0.9, 1.4),
       nearTop: ramp(position / label.lines.length, 0.7, 0.2),
-      besideDate: isNear(dates, position - 1, position + 1),
-      afterCode: isNear(
-        leading.filter(
-          (other) =>
-            other.text !== code.text && (other.line !== code.line || other.end < code.start),
+      besideDate: !caption && isNear(dates, position - 1, position + 1),
+      afterCode:
+        !caption &&
+        isNear(
+          leading.filter(
+            (other) =>
+              other.text !== code.text && (other.line !== code.line || other.end < code.start),
+          ),
+          position - 2,
+          position,
         ),
-        position - 2,
-        position,
-      ),
+      seenAgain: digits > 3 && wholeSightings(code).length > 1,
       encoded: barcodeVerdict(FIELDS[kind], text, claims).agrees,
       smallLetters: /[A-Z].*[a-z]/.test(text) && !packSuffixOf(text),
       decoy: code.isDecoy,

@@ -48,18 +48,26 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
     return { line, start: from + (LEADER.exec(line.text.slice(from, end))?.[0].length ?? 0), end };
   };
 
-  const slotBeside = (caption: Caption, fit: Fit): Slot[] => {
+  const slotsBeside = (caption: Caption, fit: Fit, views = caption.line.fragments): Slot[] => {
     const fitOf = (value: Excerpt) =>
       Math.max(0, ...boxPairs(caption, value).map((boxes) => fit(...boxes)));
     const others = lines.filter((line) => line !== caption.line && /\w\w|\d/.test(line.text));
-    const line = bestBy(others, (other) => fitOf(wholeOf(other)));
-    if (!line) return [];
+    // Each view has its own say, since they may not show the same value there.
+    const nearest = views.flatMap(({ sheet }) => {
+      const onSheet = others.filter(({ fragments }) =>
+        fragments.some((view) => view.sheet === sheet),
+      );
+      return bestBy(onSheet, (line) => fitOf(wholeOf(line))) ?? [];
+    });
     // Under a row of captions, the values of several columns may have been read as one line.
-    const inRow = onLine(caption.line, captions).some(({ kind }) => kind !== caption.kind);
-    const words = spansOf(/\S+/g, line.text).map((word) => ({ line, ...word }));
-    const first = inRow && fit !== toTheRight ? bestBy(words, fitOf) : undefined;
-    const strength = caption.certainty * fitOf(wholeOf(line));
-    return [{ ...textFrom(line, first?.start ?? 0), caption, strength }];
+    const inRow =
+      fit !== toTheRight &&
+      onLine(caption.line, captions).some(({ kind }) => kind !== caption.kind);
+    return [...new Set(nearest)].map((line) => {
+      const words = inRow ? spansOf(/\S+/g, line.text).map((word) => ({ line, ...word })) : [];
+      const strength = caption.certainty * fitOf(wholeOf(line));
+      return { ...textFrom(line, bestBy(words, fitOf)?.start ?? 0), caption, strength };
+    });
   };
 
   return captions
@@ -73,17 +81,23 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
       const isTranslated = onLine(caption.line, captions).some(
         ({ kind, start }) => kind === caption.kind && start === after.start,
       );
-      if (isTranslated || holdsValue(after)) return [after];
-      const right = after.end === caption.line.text.length ? slotBeside(caption, toTheRight) : [];
+      if (isTranslated) return [];
+      if (holdsValue(after)) {
+        const lacking = caption.line.fragments.filter(({ indexes }) =>
+          indexes.every((index) => index < after.start),
+        );
+        return [after, ...slotsBeside(caption, toTheRight, lacking)];
+      }
+      const right = after.end === caption.line.text.length ? slotsBeside(caption, toTheRight) : [];
       if (right.some(isFilled)) {
         return [after, ...right];
       }
-      const below = slotBeside(caption, under);
+      const below = slotsBeside(caption, under);
       return [
         after,
         ...right,
         ...below,
-        ...(below.some(isFilled) ? [] : slotBeside(caption, over)),
+        ...(below.some(isFilled) ? [] : slotsBeside(caption, over)),
       ];
     })
     .filter(({ start, end, strength }) => end > start && strength > 0)
