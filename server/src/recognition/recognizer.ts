@@ -1,44 +1,70 @@
+import { addAbortListener } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { Piscina } from 'piscina';
+import pLimit from 'p-limit';
 
-import { decodePhoto, shrinkForDetection } from './raster';
-import { readLines } from './readLines';
+import { createPrintFinder } from './findPrint';
+import { decodePhoto, newPhotoMemory, type Raster } from './pixels/raster';
+import { readLines } from './reading/readLines';
 import type { PhotoText, TextRecognizer } from './types';
-import type * as worker from './worker';
+import { startPool } from './workers/pool';
+import { newStopFlag, raise, throwIfRaised, type StopFlag } from './workers/stopFlag';
 
-type Tasks = typeof worker;
+/** Each reader holds a copy of the model, and one label has too few lines to keep more busy. */
+const MAX_CORES = 6;
+/** Enough to find the print on one photo while another is read. */
+const PHOTOS_AT_ONCE = 3;
 
-const MAX_WORKERS = 4;
-
+/** Resolves once the models are loaded. */
 export async function startRecognizer(): Promise<TextRecognizer> {
-  const threads = Math.min(MAX_WORKERS, availableParallelism());
-  const pool = new Piscina({
-    filename: new URL('./workerEntry.js', import.meta.url).href,
-    name: 'readRibbon',
-    minThreads: threads,
-    maxThreads: threads,
-  });
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  const cores = Math.min(MAX_CORES, availableParallelism());
+  // Finding print is one large job, spread by the runtime; reading is many small ones.
+  const pools = await Promise.all([
+    startPool('trace', { coresEach: cores }),
+    startPool('read', { workers: cores }),
+    startPool('scan'),
+  ]);
+  const [tracer, readers, scanner] = pools;
 
-  async function recognizePhoto(jpeg: Uint8Array, signal: AbortSignal): Promise<PhotoText> {
-    async function run<Name extends keyof Tasks>(
-      name: Name,
-      input: Parameters<Tasks[Name]>[0],
-    ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
-      signal.throwIfAborted();
-      return pool.run(input, { name });
-    }
-    const photo = await decodePhoto(jpeg);
+  async function readPhoto(photo: Raster, stop: StopFlag): Promise<PhotoText> {
+    const finder = createPrintFinder(photo, (view, area) => tracer.run({ view, area }, stop));
     const [lines, barcodes] = await Promise.all([
-      shrinkForDetection(photo)
-        .then((small) => run('findRibbons', { photo, small }))
-        .then((ribbons) => readLines(ribbons, (ribbon) => run('readRibbon', { photo, ribbon }))),
-      run('scanBarcodes', photo),
+      readLines(finder, (ribbon, take) => readers.run({ photo, ribbon, take }, stop)),
+      scanner.run(photo, stop),
     ]);
     return { width: photo.width, height: photo.height, lines, barcodes };
   }
 
+  // Shared memory is freed only when every thread has collected it, so it is reused instead.
+  const spareMemory: SharedArrayBuffer[] = [];
+  const inTurn = pLimit(PHOTOS_AT_ONCE);
+  async function readJpeg(jpeg: Uint8Array, stop: StopFlag): Promise<PhotoText> {
+    throwIfRaised(stop);
+    const memory = spareMemory.pop() ?? newPhotoMemory();
+    try {
+      return await readPhoto(await decodePhoto(jpeg, memory), stop);
+    } finally {
+      spareMemory.push(memory);
+    }
+  }
+
   return {
-    recognize: (photos, signal) => Promise.all(photos.map((jpeg) => recognizePhoto(jpeg, signal))),
-    close: () => pool.close(),
+    async recognize(photos, signal) {
+      signal.throwIfAborted();
+      const stop = newStopFlag();
+      let listener: Disposable | undefined;
+      try {
+        return await new Promise((resolve, reject) => {
+          listener = addAbortListener(signal, () => reject(signal.reason));
+          Promise.all(photos.map((jpeg) => inTurn(readJpeg, jpeg, stop))).then(resolve, reject);
+        });
+      } finally {
+        raise(stop);
+        listener?.[Symbol.dispose]();
+      }
+    },
+    async close() {
+      await Promise.all(pools.map((pool) => pool.close()));
+    },
   };
 }

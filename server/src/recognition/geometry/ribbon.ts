@@ -1,6 +1,7 @@
 import type { Point } from '@/core/contract';
 
-import type { Corners } from './types';
+import { angleOf, turned } from '../../transcript/geometry';
+import type { Corners } from '../types';
 
 /** Where a line of print lies: a band around a parabola, since labels wrap around bottles. */
 export interface Ribbon {
@@ -27,8 +28,9 @@ export function pointOn(ribbon: Ribbon, along: number, down = 0): Point {
 
 const distance = (a: Point, b: Point) => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
-export function lengthOf({ start, middle, end }: Ribbon): number {
-  return distance(start, middle) + distance(middle, end);
+/** The ribbon's length in its own heights. */
+export function slendernessOf({ start, middle, end, height }: Ribbon): number {
+  return (distance(start, middle) + distance(middle, end)) / height;
 }
 
 export function cornersOf(ribbon: Ribbon): Corners {
@@ -45,8 +47,20 @@ export function turnedOver(ribbon: Ribbon): Ribbon {
   return { ...ribbon, start: ribbon.end, end: ribbon.start };
 }
 
-/** Cosine of the angle between two ribbons' reading directions. */
-export function alignment(a: Ribbon, b: Ribbon): number {
-  const along = (axis: 0 | 1) => (a.end[axis] - a.start[axis]) * (b.end[axis] - b.start[axis]);
-  return (along(0) + along(1)) / (distance(a.start, a.end) * distance(b.start, b.end));
+/** The reading direction, in radians clockwise from the photo's own. */
+export const directionOf = (ribbon: Ribbon) => angleOf(ribbon.start, ribbon.end);
+
+function contains(ribbon: Ribbon, point: Point): boolean {
+  const { start, end, height } = ribbon;
+  const [ahead] = turned([point[0] - start[0], point[1] - start[1]], -directionOf(ribbon));
+  const along = ahead / distance(start, end);
+  return along >= 0 && along <= 1 && distance(pointOn(ribbon, along), point) <= height / 2;
+}
+
+const PROBES = [0.05, 0.15, 0.25, 0.35, 0.45, 0.55, 0.65, 0.75, 0.85, 0.95];
+
+/** The share of the ribbon's centre line that lies within the others. */
+export function coveredShare(ribbon: Ribbon, others: Ribbon[]): number {
+  const probes = PROBES.map((along) => pointOn(ribbon, along));
+  return probes.filter((at) => others.some((other) => contains(other, at))).length / PROBES.length;
 }

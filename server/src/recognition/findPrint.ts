@@ -1,0 +1,35 @@
+import { areaAround, wholeOf, type Area } from './geometry/area';
+import { cornersOf, coveredShare, type Ribbon } from './geometry/ribbon';
+import { cutOut, type Raster } from './pixels/raster';
+
+type Trace = (view: Raster, area: Area) => Promise<Ribbon[]>;
+
+const OVERVIEW_PIXELS = 700_000;
+const CLOSE_UP_PIXELS = 120_000;
+const MAX_ZOOM = 2;
+/** A ribbon is shown this high in its close-up, with its own height of margin around it. */
+const CLOSE_UP_HEIGHT = 64;
+/** The detector takes sides that are multiples of this. */
+const CELL = 32;
+
+export function createPrintFinder(photo: Raster, trace: Trace) {
+  async function look(area: Area, pixels: number, wantedZoom = MAX_ZOOM) {
+    const zoom = Math.min(MAX_ZOOM, wantedZoom, Math.sqrt(pixels / (area.width * area.height)));
+    const fit = (side: number) => Math.max(1, Math.round((side * zoom) / CELL)) * CELL;
+    const size = { width: fit(area.width), height: fit(area.height) };
+    return trace(await cutOut(photo, area, size), area);
+  }
+
+  return {
+    findAll: () => look(wholeOf(photo), OVERVIEW_PIXELS),
+
+    /** The lines that a close-up shows where the whole photo showed one. */
+    async findWithin(ribbon: Ribbon): Promise<Ribbon[]> {
+      const area = areaAround([...cornersOf(ribbon), ribbon.middle], ribbon.height / 2, photo);
+      const found = await look(area, CLOSE_UP_PIXELS, CLOSE_UP_HEIGHT / ribbon.height);
+      return found.filter((part) => coveredShare(part, [ribbon]) >= 0.5);
+    },
+  };
+}
+
+export type PrintFinder = ReturnType<typeof createPrintFinder>;

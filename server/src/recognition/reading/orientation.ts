@@ -1,0 +1,69 @@
+import { bestBy, sum } from '../../transcript/statistics';
+import { directionOf, slendernessOf, turnedOver, type Ribbon } from '../geometry/ribbon';
+import { surenessOf, weightOf, type Read, type Reading } from './glyphs';
+import { FIRST_TAKE } from './retakes';
+
+const VOTERS = 5;
+/** In ribbon heights: long enough to make nonsense upside down, short enough to be cheap. */
+const IDEAL_VOTER_LENGTH = 7;
+/** Upside-down print is never read this surely, apart from a few digits. */
+const SURE_VOTE = 0.93;
+const SURE = 0.75;
+const UPSIDE_DOWN_HANDICAP = 3;
+const MIN_HEIGHT_TO_TURN = 20;
+/** Long or tiny lines that read badly are fine print, not print that is upside down. */
+const MAX_LENGTH_TO_TURN = 10;
+
+const agreement = (ribbon: Ribbon, direction: number) => Math.cos(directionOf(ribbon) - direction);
+
+/** Reads ribbons the right way up, none twice the same way. */
+export function createOrienter(read: Read) {
+  const done = { forward: new Map<Ribbon, Reading>(), back: new Map<Ribbon, Reading>() };
+
+  async function readToward(found: Ribbon, direction: number): Promise<Reading> {
+    const way = agreement(found, direction) >= 0 ? 'forward' : 'back';
+    const ribbon = way === 'forward' ? found : turnedOver(found);
+    const reading = done[way].get(found) ?? { ribbon, glyphs: await read(ribbon, FIRST_TAKE) };
+    done[way].set(found, reading);
+    return reading;
+  }
+
+  async function readEitherWay(ribbon: Ribbon, direction: number, enough: number, handicap = 1) {
+    const likely = await readToward(ribbon, direction);
+    if (surenessOf(likely.glyphs) >= enough) return likely;
+    const other = await readToward(ribbon, directionOf(likely.ribbon) + Math.PI);
+    return weightOf(other.glyphs) > handicap * weightOf(likely.glyphs) ? other : likely;
+  }
+
+  return {
+    /** The direction in which the label reads, by a vote of its clearest lines. */
+    async findDirection(ribbons: Ribbon[]): Promise<number> {
+      const merit = (ribbon: Ribbon) => {
+        const fit = slendernessOf(ribbon) / IDEAL_VOTER_LENGTH;
+        return Math.sqrt(ribbon.height) * Math.min(fit * fit, 1 / Math.sqrt(fit));
+      };
+      const voters = ribbons.toSorted((a, b) => merit(b) - merit(a)).slice(0, VOTERS);
+      const votes = await Promise.all(voters.map((voter) => readEitherWay(voter, 0, SURE_VOTE)));
+      const dissent = (direction: number) =>
+        sum(
+          votes.map((vote) => weightOf(vote.glyphs) * Math.acos(agreement(vote.ribbon, direction))),
+        );
+      const directions = votes.map(({ ribbon }) => directionOf(ribbon));
+      return bestBy(directions, (direction) => -dissent(direction)) ?? 0;
+    },
+
+    readUpright(ribbon: Ribbon, direction: number): Promise<Reading> {
+      // Print that runs up a label's edge is as common as print that runs down it.
+      const runsAcross = Math.abs(agreement(ribbon, direction)) < Math.SQRT1_2;
+      if (runsAcross)
+        return readEitherWay(
+          ribbon,
+          direction,
+          slendernessOf(ribbon) > MAX_LENGTH_TO_TURN ? SURE_VOTE : Infinity,
+        );
+      if (slendernessOf(ribbon) > MAX_LENGTH_TO_TURN || ribbon.height < MIN_HEIGHT_TO_TURN)
+        return readToward(ribbon, direction);
+      return readEitherWay(ribbon, direction, SURE, UPSIDE_DOWN_HANDICAP);
+    },
+  };
+}

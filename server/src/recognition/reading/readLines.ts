@@ -1,0 +1,58 @@
+import { sum } from '../../transcript/statistics';
+import type { PrintFinder } from '../findPrint';
+import { cornersOf, coveredShare, slendernessOf, type Ribbon } from '../geometry/ribbon';
+import type { TextLine } from '../types';
+import { surenessOf, textOf, weightOf, type Read, type Reading } from './glyphs';
+import { createOrienter } from './orientation';
+import { retakeIfDoubtful } from './retakes';
+
+const LEGIBLE = 0.5;
+/** A ribbon that reads worse than this, and has the pixels for two lines, may hold two. */
+const GARBLED = 0.82;
+const MIN_HEIGHT_OF_TWO_LINES = 26;
+const MIN_SLENDERNESS = 1.5;
+const MIN_GAIN_FROM_CLOSE_UP = 1.2;
+
+const toLine = ({ ribbon, glyphs }: Reading): TextLine => ({
+  text: textOf(glyphs),
+  glyphs,
+  corners: cornersOf(ribbon),
+  height: ribbon.height,
+});
+
+const deservesCloseUp = ({ ribbon, glyphs }: Reading) =>
+  surenessOf(glyphs) < GARBLED &&
+  ribbon.height >= MIN_HEIGHT_OF_TWO_LINES &&
+  slendernessOf(ribbon) >= MIN_SLENDERNESS;
+
+/** A photo's lines of print, in no particular order. */
+export async function readLines(finder: PrintFinder, read: Read): Promise<TextLine[]> {
+  const ribbons = await finder.findAll();
+  const orienter = createOrienter(read);
+  const direction = await orienter.findDirection(ribbons);
+  const readUpright = (ribbon: Ribbon) => orienter.readUpright(ribbon, direction);
+
+  async function untangle(ribbon: Ribbon): Promise<Reading[]> {
+    const whole = await readUpright(ribbon);
+    if (!deservesCloseUp(whole)) return [whole];
+    const others = ribbons.filter((other) => other !== ribbon);
+    const found = await finder.findWithin(ribbon);
+    const unread = found.filter((part) => coveredShare(part, others) < 0.5);
+    const parts = await Promise.all(unread.map(readUpright));
+    const weight = sum(parts.map(({ glyphs }) => weightOf(glyphs)));
+    return weight > MIN_GAIN_FROM_CLOSE_UP * weightOf(whole.glyphs) ? parts : [whole];
+  }
+
+  async function readFully(ribbon: Ribbon): Promise<Reading[]> {
+    const parts = await untangle(ribbon);
+    return Promise.all(parts.map((part) => retakeIfDoubtful(part, read, direction)));
+  }
+
+  // Long lines go first, so that no worker starts one as the others finish.
+  ribbons.sort((a, b) => slendernessOf(b) - slendernessOf(a));
+  const readings = await Promise.all(ribbons.map(readFully));
+  return readings
+    .flat()
+    .filter(({ glyphs }) => surenessOf(glyphs) >= LEGIBLE)
+    .map(toLine);
+}
