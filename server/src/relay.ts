@@ -5,7 +5,6 @@ import { checkExposure, type ExposureOptions } from './http/exposure';
 import { listen, type RunningRelay } from './http/listen';
 import { createVisionReader } from './provider/visionReader';
 import { withSecondWitness } from './provider/witness/witnessedReader';
-import { queued } from './queuedRecognizer';
 import { startRecognizer } from './recognition/recognizer';
 
 /** Resolves once the relay can read labels. Rejects with a `ConfigError` for a wrong setting. */
@@ -14,7 +13,7 @@ export async function startRelay(
   options: EndpointOptions & ExposureOptions = {},
 ): Promise<RunningRelay> {
   checkExposure(config, options);
-  const recognizer = queued(await startRecognizer());
+  const recognizer = await startRecognizer();
   try {
     const reader = config.provider
       ? withSecondWitness(createVisionReader(config.provider), recognizer)
