@@ -67,20 +67,33 @@ export function offsetIn(frame: Frame, [x, y]: Point): Point {
   return turn([x - frame.centre[0], y - frame.centre[1]], -frame.angle);
 }
 
-const LABEL_MARGIN = 0.06;
+const PRINT_MARGIN = 0.06;
+const VALUES_MARGIN = 0.2;
+/** How far past the whole of the print a view may close in on the values. */
+const CLOSEST = 2.5;
 
-/** The upright part of a photo that holds its print, kept within the photo where the box allows. */
-export function labelFrame(lines: Place[], photo: Size, box: Size): Frame {
+/** An upright view of a photo's values, or else of its print, kept within the photo if it can be. */
+export function labelFrame(lines: Place[], values: Place[], photo: Size, box: Size): Frame {
   const whole = uprightFrame(lines, photo);
   if (lines.length === 0) return whole;
-  const corners = lines.flatMap((line) => line.corners);
-  const label = frameAround(corners, photo, whole.angle, LABEL_MARGIN);
-  const scale = fitScale(label, box);
+  const around = (places: Place[], margin: number) =>
+    frameAround(
+      places.flatMap(({ corners }) => corners),
+      photo,
+      whole.angle,
+      margin,
+    );
+  const print = around(lines, PRINT_MARGIN);
+  const label = values.length > 0 ? around(values, VALUES_MARGIN) : print;
+  const closeUp = Math.min(fitScale(label, box), CLOSEST * fitScale(print, box));
+  const scale = Math.max(closeUp, fitScale(whole, box));
+
   const within = (offset: number, side: keyof Size) => {
     const slack = Math.max(0, whole[side] - box[side] / scale) / 2;
     return Math.min(slack, Math.max(-slack, offset));
   };
   const [across, down] = offsetIn(whole, label.centre);
   const [x, y] = turn([within(across, 'width'), within(down, 'height')], whole.angle);
-  return { ...label, centre: [whole.centre[0] + x, whole.centre[1] + y] };
+  const centre: Point = [whole.centre[0] + x, whole.centre[1] + y];
+  return { centre, angle: whole.angle, width: box.width / scale, height: box.height / scale };
 }

@@ -108,8 +108,8 @@ export function lookAlikeText(value: string, other: string): string {
 }
 
 function spokenCharacter(char: string): string {
-  if (/\d/.test(char)) return `the digit ${char}`;
-  return /\p{L}/u.test(char) ? `the letter ${char}` : `“${char}”`;
+  if (/\d/.test(char)) return `the digit\u00A0${char}`;
+  return /\p{L}/u.test(char) ? `the letter\u00A0${char}` : `“${char}”`;
 }
 
 export const problemText: Record<Problem['kind'], string> = {

@@ -37,7 +37,7 @@ export function sightingsOf(whole: WholeLine, { start, end } = allOf(whole)): Si
 
 function cornersOf({ line, glyphs }: Sighting): Corners {
   const [first, last] = [glyphs[0], glyphs.at(-1)];
-  if (!first || !last || glyphs.length === line.glyphs.length) return line.corners;
+  if (!first || !last) return line.corners;
   const angle =
     first === last ? angleOf(line.corners[0], line.corners[1]) : angleOf(first.at, last.at);
   const level = glyphs.map(({ at }) => turned(at, -angle));

@@ -30,6 +30,6 @@ test('a sideways photo is stood upright, and one with no lines is left as it is'
 });
 
 test('a label at the photo’s edge is shown without empty space beside it', () => {
-  const frame = labelFrame([readingDownwards], photo, { width: 300, height: 150 });
+  const frame = labelFrame([readingDownwards], [], photo, { width: 300, height: 150 });
   expect(frame.centre).toEqual([near(frame.width / 4), near(500)]);
 });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { typeEntry } from '@/core/review/edits';
@@ -6,6 +5,7 @@ import { reviewFieldOf } from '@/core/review/fields';
 import type { ScanField } from '@/core/scan';
 import { fieldNames } from '@/i18n/common';
 import { TextBox } from '@/ui/components/TextBox';
+import { WrappingTextBox } from '@/ui/components/WrappingTextBox';
 import { space } from '@/ui/theme';
 
 import type { FieldTargets } from '../useFieldTargets';
@@ -24,13 +24,12 @@ interface Props {
 
 export function FieldBox({ box, form, targets, inset = 0 }: Props) {
   const field = reviewFieldOf(box);
-  const [textHeight, setTextHeight] = useState<number>();
   // A name can outrun the box, and must be seen whole to be checked.
-  const wraps = box === 'reagentName';
+  const Box = box === 'reagentName' || box === 'manufacturer' ? WrappingTextBox : TextBox;
   const isLast = box === 'unit';
 
   return (
-    <TextBox
+    <Box
       ref={(input) => targets.attachBox(box, input)}
       label={fieldNames[box]}
       placeholder={isLast ? fieldNames.unit : undefined}
@@ -41,16 +40,10 @@ export function FieldBox({ box, form, targets, inset = 0 }: Props) {
       onChangeText={(text) => form.edit((sheet) => typeEntry(sheet, box, text))}
       onFocus={() => form.setActiveField(field)}
       enterKeyHint={isLast ? 'done' : 'next'}
-      blurOnSubmit={isLast || wraps}
+      blurOnSubmit={isLast}
       onSubmitEditing={() => targets.focusAfter(box)}
-      multiline={wraps}
-      numberOfLines={wraps ? undefined : 1}
-      onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
       style={isLast ? styles.unit : styles.main}
-      contentStyle={[
-        { paddingRight: space.lg + inset },
-        wraps && [styles.wrapping, { height: textHeight }],
-      ]}
+      contentStyle={{ paddingRight: space.sm + inset }}
     />
   );
 }
@@ -58,5 +51,4 @@ export function FieldBox({ box, form, targets, inset = 0 }: Props) {
 const styles = StyleSheet.create({
   main: { flex: 1, minWidth: 0 },
   unit: { width: UNIT_BOX_WIDTH },
-  wrapping: { paddingTop: 13, paddingBottom: 13 },
 });

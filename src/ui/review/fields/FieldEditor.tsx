@@ -8,7 +8,7 @@ import { fieldNames } from '@/i18n/common';
 import { photoText } from '@/i18n/review';
 import { corner, space, useColors } from '@/ui/theme';
 
-import { EvidenceCrop, insetCropSize, stripCropSize } from '../photos/EvidenceCrop';
+import { EvidenceCrop, insetCropSize, plainCropSize, stripCropSize } from '../photos/EvidenceCrop';
 import type { FieldTargets } from '../useFieldTargets';
 import { useMeasuredSize } from '../useMeasuredSize';
 import type { ReviewForm } from '../useReviewForm';
@@ -18,7 +18,8 @@ import { FieldHeading } from './FieldHeading';
 import { FieldProblem, FieldQuestion } from './FieldQuestion';
 import { UnitPills } from './UnitPills';
 
-const CHARACTER_WIDTH = 10;
+const CHARACTER_WIDTH = 9.6;
+const WIDEST_INSET = 180;
 const CROP_GAP = 6;
 
 interface Props {
@@ -43,11 +44,11 @@ export function FieldEditor({ field, form, images, targets, onShowPlace }: Props
   const image = place && images[place.image];
   const evidence = row && image && { image, place };
   const hasUnit = field === 'quantity';
-  const taken =
-    form.textOf(field).length * CHARACTER_WIDTH * fontScale +
-    space.xxl +
-    (hasUnit ? UNIT_BOX_WIDTH + space.sm : 0);
-  const inset = evidence && !largeCrop ? insetCropSize(evidence, row.width - taken) : undefined;
+  const textWidth = form.textOf(field).length * CHARACTER_WIDTH * fontScale + space.xl;
+  const boxWidth = (row?.width ?? 0) - (hasUnit ? UNIT_BOX_WIDTH + space.sm : 0);
+  const room = Math.min(boxWidth - textWidth, WIDEST_INSET);
+  const inset = evidence && !largeCrop ? insetCropSize(evidence, room) : undefined;
+  const cropSizeAbove = largeCrop ? stripCropSize : plainCropSize;
 
   const crop = (box: Size) =>
     evidence && (
@@ -56,7 +57,7 @@ export function FieldEditor({ field, form, images, targets, onShowPlace }: Props
         box={box}
         label={photoText.showField(fieldNames[field])}
         onPress={() => onShowPlace(evidence.place)}
-        style={inset && styles.insetCrop}
+        style={inset ? styles.insetCrop : styles.cropAbove}
       />
     );
   const highlight = { backgroundColor: colors.warningContainer, borderColor: colors.warning };
@@ -70,7 +71,7 @@ export function FieldEditor({ field, form, images, targets, onShowPlace }: Props
     >
       <FieldHeading field={field} form={form} />
       <View collapsable={false} style={[styles.body, needsLook && [styles.card, highlight]]}>
-        {evidence && !inset && crop(stripCropSize(evidence, row.width))}
+        {evidence && !inset && crop(cropSizeAbove(evidence, row.width, textWidth))}
         <View onLayout={measureRow} style={styles.row}>
           <View style={styles.boxAndCrop}>
             <FieldBox box={field} form={form} targets={targets} inset={inset?.width} />
@@ -93,5 +94,6 @@ const styles = StyleSheet.create({
   card: { padding: space.sm, borderRadius: corner.card, borderWidth: 1 },
   row: { flexDirection: 'row', gap: space.sm },
   boxAndCrop: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  cropAbove: { alignSelf: 'flex-start' },
   insetCrop: { position: 'absolute', right: CROP_GAP },
 });

@@ -7,9 +7,9 @@ import { corner, TOUCH_SIZE } from '@/ui/theme';
 
 import { PhotoWindow } from './PhotoWindow';
 
-const MARGIN = 0.15;
-const INSET_HEIGHTS = { full: 36, least: 26 };
-const STRIP_HEIGHT = 64;
+const MARGIN = 0.1;
+const INSET_HEIGHTS = { full: 36, least: 22 };
+const STRIP_HEIGHT = 72;
 
 export interface Evidence {
   image: ScanImage;
@@ -27,6 +27,13 @@ export function insetCropSize(evidence: Evidence, room: number): Size | undefine
   const width = Math.min(room, Math.max(TOUCH_SIZE, aspect * INSET_HEIGHTS.full));
   const legible = width >= Math.max(TOUCH_SIZE, aspect * INSET_HEIGHTS.least);
   return legible ? { width, height: INSET_HEIGHTS.full } : undefined;
+}
+
+/** The size of a crop above a box, where its print comes out about as wide as the box's text. */
+export function plainCropSize(evidence: Evidence, room: number, textWidth: number): Size {
+  const aspect = aspectOf(evidence);
+  const { height } = stripCropSize(evidence, Math.min(room, textWidth));
+  return { width: Math.min(room, Math.max(TOUCH_SIZE, aspect * height)), height };
 }
 
 /** The size of a crop across the top of a field, which also shows what is printed around it. */

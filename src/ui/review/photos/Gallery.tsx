@@ -10,7 +10,7 @@ import { Icon } from '@/ui/components/Icon';
 import { corner, overPhoto, space, useColors } from '@/ui/theme';
 
 import { useMeasuredSize } from '../useMeasuredSize';
-import { linesOn } from './linesOn';
+import { linesOn, valuesOn } from './placesOn';
 import { PhotoWindow } from './PhotoWindow';
 
 interface Props {
@@ -49,7 +49,7 @@ export function Gallery({ images, reply, outline, onOpen, style }: Props) {
             >
               <PhotoWindow
                 image={image}
-                frame={labelFrame(linesOn(image, reply), image, box)}
+                frame={labelFrame(linesOn(image, reply), valuesOn(image, reply), image, box)}
                 box={box}
                 outline={outline}
               />

@@ -13,7 +13,7 @@ import { IconAction } from '@/ui/components/IconAction';
 import { overPhoto, space } from '@/ui/theme';
 
 import { useMeasuredSize } from '../useMeasuredSize';
-import { linesOn } from './linesOn';
+import { linesOn } from './placesOn';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 export interface ViewerTarget {

@@ -30,6 +30,7 @@ export function RawTextCard({ reply, values, images, onTake }: Props) {
   const { rawText } = reply;
   const rows = rowsOf(rawText);
   const marks = sourceSpans(reply, values);
+  const rule = { borderTopWidth: 1, borderColor: colors.outlineVariant };
   const markStyle = [styles.marked, { color: colors.primary }];
 
   return (
@@ -42,7 +43,7 @@ export function RawTextCard({ reply, values, images, onTake }: Props) {
             role="button"
             selectable
             onPress={() => setOpenRow(index)}
-            style={styles.row}
+            style={[styles.row, index > 0 && rule]}
           >
             {piecesOf(row, marks).map(({ start, end, marked }) => (
               <NativeText key={start} style={marked && markStyle}>
