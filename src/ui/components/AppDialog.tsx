@@ -38,7 +38,11 @@ export function AppDialog({ title, body, actions, onDismiss, children }: Props) 
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={[styles.dialog, frame]}>
         <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             <Text role="heading" aria-level={2} variant="titleLarge">
               {title}
             </Text>

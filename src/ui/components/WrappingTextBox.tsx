@@ -1,5 +1,5 @@
 import { useState, type ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { space, TOUCH_SIZE } from '@/ui/theme';
@@ -8,8 +8,10 @@ import { TextBox } from './TextBox';
 
 const LINE_HEIGHT = 22;
 
+type Props = ComponentProps<typeof TextBox> & { style?: ViewStyle };
+
 /** A box for one line of text that grows to show all of it. An unseen copy gives the height. */
-export function WrappingTextBox({ style, contentStyle, ...props }: ComponentProps<typeof TextBox>) {
+export function WrappingTextBox({ style, contentStyle, ...props }: Props) {
   const [height, setHeight] = useState(TOUCH_SIZE);
   return (
     <View style={style}>
