@@ -9,5 +9,5 @@ module.exports = {
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   plugins: plugins.filter(([plugin]) => plugin === 'expo-router'),
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/favicon.png' },
 };
