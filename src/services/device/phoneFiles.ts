@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from './deviceServices';
 
@@ -38,7 +38,13 @@ export const phoneFiles: FileStore = {
   async append(name, content) {
     const file = placeFor(name);
     if (!file.exists) file.create();
-    file.write(content, { append: true });
+    // On a full iPhone, `file.write` raises an exception that Swift cannot catch. A handle throws.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+    } finally {
+      handle.close();
+    }
   },
   readBase64: async (name) => storedFile(name).base64(),
   async uriOf(name) {
@@ -46,11 +52,13 @@ export const phoneFiles: FileStore = {
     return file.exists ? file.uri : null;
   },
   async remove(names) {
-    const files = names.map(storedFile);
-    files.forEach(deleteIfThere);
-    for (const uri of new Set(files.map((file) => Paths.dirname(file)))) {
-      const folder = new Directory(uri);
-      if (folder.exists && folder.info().files?.length === 0) folder.delete();
+    for (const name of names) {
+      const file = storedFile(name);
+      deleteIfThere(file);
+      // Top folders stay: there are only a few, and listing one takes as long as it has photos.
+      const isNested = name.split('/').length > 2;
+      if (isNested && namesIn(file.parentDirectory).length === 0)
+        deleteIfThere(file.parentDirectory);
     }
   },
   list: async () => namesIn(storeFolder()),

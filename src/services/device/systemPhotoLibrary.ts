@@ -1,6 +1,8 @@
 import {
+  getMediaLibraryPermissionsAsync,
   getPendingResultAsync,
   launchImageLibraryAsync,
+  PermissionStatus,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
@@ -10,6 +12,9 @@ const urisOf = (result: ImagePickerResult) => result.assets?.map(({ uri }) => ur
 
 export const systemPhotoLibrary: PhotoLibrary = {
   async pick(limit) {
+    // The system's picker needs no permission, so none is requested. A refusal still counts.
+    const { status } = await getMediaLibraryPermissionsAsync();
+    if (status === PermissionStatus.DENIED) return 'denied';
     return urisOf(
       await launchImageLibraryAsync({
         mediaTypes: ['images'],
