@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { failureWording } from '@/i18n/failures';
 import { ServicesProvider } from '@/providers/ServicesProvider';
@@ -11,6 +12,7 @@ export function registerApp(device: DeviceServices) {
   const routes = require.context('../app');
   const open = () => openServices(device, failureWording);
 
+  void preventAutoHideAsync();
   registerRootComponent(() => (
     <ServicesProvider open={open}>
       <ExpoRoot context={routes} />

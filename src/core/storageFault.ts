@@ -9,3 +9,6 @@ export function storageFaultOf(error: unknown): StorageFault {
   if (error instanceof NewerFormatError) return 'newerFormat';
   return OUT_OF_SPACE.test(String(error)) ? 'full' : 'other';
 }
+
+/** Another window of the app holds the database. */
+export const isHeldElsewhere = (error: unknown) => /database is locked/.test(String(error));
