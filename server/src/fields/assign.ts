@@ -1,14 +1,11 @@
 import { bestBy, sum } from '../transcript/statistics';
-import { PLAUSIBLE, type Candidate } from './candidate';
-import { sharePrint } from './label/excerpt';
+import { haveSamePrint, PLAUSIBLE, type Candidate } from './candidate';
 import { bonesOf } from './wording/skeleton';
 
 const SHORTLIST = 4;
 
-const overlap = (a: Candidate, b: Candidate) =>
-  a.excerpts.some((own) => b.excerpts.some((other) => sharePrint(own, other)));
 const sameValue = (a: Candidate, b: Candidate) => bonesOf(a.value) === bonesOf(b.value);
-const clash = (a?: Candidate, b?: Candidate) => a && b && (overlap(a, b) || sameValue(a, b));
+const clash = (a?: Candidate, b?: Candidate) => a && b && (haveSamePrint(a, b) || sameValue(a, b));
 
 function shortlist<T extends Candidate>(candidates: T[]): T[] {
   return candidates

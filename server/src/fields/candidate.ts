@@ -1,6 +1,6 @@
 import type { DoubtReason, Place, ReplyField } from '@/core/contract';
 
-import type { Excerpt } from './label/excerpt';
+import { sharePrint, type Excerpt } from './label/excerpt';
 
 export type Field = Exclude<ReplyField, 'unit'>;
 
@@ -23,6 +23,9 @@ export interface Candidate {
 export const PLAUSIBLE = 2;
 /** A candidate that scores less is offered with a doubt. */
 export const CONVINCING = 4.5;
+
+export const haveSamePrint = (a: Candidate, b: Candidate) =>
+  a.excerpts.some((own) => b.excerpts.some((other) => sharePrint(own, other)));
 
 /** Adds up kinds of evidence, each present to a degree from 0 to 1. */
 export function weigh<Kind extends string>(

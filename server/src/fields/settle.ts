@@ -1,7 +1,8 @@
+import { sightingsOf } from '../transcript/places';
 import { mean } from '../transcript/statistics';
 import type { Choice } from './assign';
-import { CONVINCING, type Candidate, type Field } from './candidate';
-import { sharePrint, textOf } from './label/excerpt';
+import { CONVINCING, haveSamePrint, type Candidate, type Field } from './candidate';
+import { textOf } from './label/excerpt';
 import { wholeSightings } from './label/legibility';
 
 /** A rival that scores within this of the choice could as well be right. */
@@ -13,7 +14,8 @@ const EXACT_FIELDS: Field[] = ['lotNumber', 'catalogNumber', 'expirationRaw', 'q
 
 const bare = (text: string) => text.toUpperCase().replace(/[^\p{L}\d]/gu, '');
 const viewsOf = ({ excerpts }: Candidate) =>
-  excerpts.flatMap(({ line }) => line.fragments.map(({ image }) => image));
+  excerpts.flatMap((excerpt) => sightingsOf(excerpt.line, excerpt).map(({ image }) => image));
+const valuesOf = (candidates: Candidate[]) => candidates.map(({ value }) => value);
 
 /** What other views read in the same place, unless they are outvoted by two or more. */
 function dissentingReadings({ excerpts }: Candidate): string[] {
@@ -26,21 +28,27 @@ function dissentingReadings({ excerpts }: Candidate): string[] {
   });
 }
 
+function doubtOfChoice(field: Field, chosen: Candidate, others: Candidate[]): Candidate['doubt'] {
+  const isClose = others.some(({ score }) => chosen.score - score < CLOSE_CALL);
+  // One label often carries a brand beside its owner, and either is the maker.
+  if (isClose && field !== 'manufacturer') return 'severalCandidates';
+  return chosen.score < CONVINCING ? 'readerUnsure' : undefined;
+}
+
 /** The chosen value, in doubt if views or rivals dispute it or the evidence is thin. */
 export function settle(
   field: Field,
   { chosen, rivals }: Choice = { rivals: [] },
 ): Candidate | undefined {
   if (!chosen) return undefined;
-  const valuesOf = (candidates: Candidate[]) => candidates.map(({ value }) => value);
-  const distinct = rivals.filter(
-    (rival) =>
-      !bare(chosen.value).includes(bare(rival.value)) &&
-      !rival.excerpts.some((own) => chosen.excerpts.some((other) => sharePrint(own, other))),
+  const worthOffering = rivals.filter(
+    ({ value, score }) =>
+      score >= Math.min(CONVINCING, chosen.score / 2) && !bare(chosen.value).includes(bare(value)),
   );
+  const others = worthOffering.filter((rival) => !haveSamePrint(rival, chosen));
 
-  // A convincing rival that is never in the same photo may be on another bottle altogether.
-  const elsewhere = distinct.filter(
+  // A strong rival that is never in the same photo may be on another bottle altogether.
+  const elsewhere = others.filter(
     (rival) =>
       rival.score >= Math.min(CONVINCING, chosen.score - CLOSE_CALL) &&
       !viewsOf(rival).some((view) => viewsOf(chosen).includes(view)),
@@ -49,16 +57,12 @@ export function settle(
     ...(EXACT_FIELDS.includes(field) ? dissentingReadings(chosen) : []),
     ...valuesOf(elsewhere),
   ];
-  const alternatives = [...disputed, ...(chosen.alternatives ?? []), ...valuesOf(rivals)];
-  if (disputed.length > 0) return { ...chosen, doubt: 'viewsDisagree', alternatives };
-
-  // One label often carries a brand beside its owner, and either is the maker.
-  const isClose =
-    field !== 'manufacturer' && distinct.some(({ score }) => chosen.score - score < CLOSE_CALL);
-  const ofChoice = isClose
-    ? 'severalCandidates'
-    : chosen.score < CONVINCING
-      ? 'readerUnsure'
-      : undefined;
-  return { ...chosen, doubt: chosen.doubt ?? ofChoice, alternatives };
+  return {
+    ...chosen,
+    doubt:
+      disputed.length > 0
+        ? 'viewsDisagree'
+        : (chosen.doubt ?? doubtOfChoice(field, chosen, others)),
+    alternatives: [...disputed, ...(chosen.alternatives ?? []), ...valuesOf(worthOffering)],
+  };
 }

@@ -1,6 +1,6 @@
 import type { Candidate } from '../candidate';
 import type { Label } from '../label/label';
-import { isFaint, mayBeCutOff } from '../label/legibility';
+import { isFaint, mayBeCutOff, reachesRim } from '../label/legibility';
 import { packSuffixOf } from './packSuffix';
 import type { PrintedCode } from './printedCodes';
 import { digitsIn, fitsShape, runnerUpReadings, twinReadings } from './readings';
@@ -34,7 +34,8 @@ export function codeDoubt(
   const alternatives = [...runnerUpReadings(code), ...twins].filter(
     (reading) => packSuffixOf(reading) === suffix && (!hasShape || fitsShape(reading, shapes)),
   );
-  if (mayBeCutOff(label, code)) return { doubt: 'cutOff', alternatives };
+  if (mayBeCutOff(label, code) || (!hasShape && !suffix && reachesRim(code)))
+    return { doubt: 'cutOff', alternatives };
   if (alternatives.length > 0) return { doubt: 'lookAlike', alternatives };
   if (isFaint(code, NEEDED_CONFIDENCE[kind])) return { doubt: 'faint' };
   if (caption < SURE_CAPTION && (kind === 'lot' || !(hasShape || suffix)))

@@ -12,6 +12,8 @@ interface FlatFragment extends Fragment, FlatLine {
 
 export interface LabelLine extends WholeLine {
   fragments: FlatFragment[];
+  /** Its index in reading order. */
+  position: number;
   /** Print size, where 1 is that of the photo's ordinary text. */
   size: number;
   /** From 0 in the label's body to 1 for text in the background. */

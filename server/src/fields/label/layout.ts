@@ -49,7 +49,7 @@ function layOutPhoto(photo: PhotoText) {
 /** The transcript's lines, with their size and their position among the others. */
 export function layOut({ lines, photos }: Transcript): LabelLine[] {
   const laid = new Map(photos.flatMap(layOutPhoto).map((flat) => [flat.line, flat]));
-  return lines.map((whole) => {
+  return lines.map((whole, position) => {
     const fragments = whole.fragments.flatMap((fragment) => {
       const flat = laid.get(fragment.line);
       return flat ? [{ ...fragment, ...flat }] : [];
@@ -57,6 +57,7 @@ export function layOut({ lines, photos }: Transcript): LabelLine[] {
     return {
       ...whole,
       fragments,
+      position,
       size: Math.max(...fragments.map(({ size }) => size)),
       remoteness: Math.min(...fragments.map(({ remoteness }) => remoteness)),
     };

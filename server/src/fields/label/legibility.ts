@@ -9,6 +9,7 @@ import { usualSpan } from './layout';
 const SMALLEST_SAFE_HEIGHT = 13;
 /** Print whose last characters are this much narrower than the rest is turning round a bottle. */
 const FORESHORTENED = 0.6;
+const NARROWED = 0.55;
 const END_GLYPHS = 4;
 
 const printed = (glyphs: Glyph[]) => glyphs.filter(({ char }) => char !== ' ');
@@ -44,6 +45,21 @@ export function isFaint({ line, start, end }: Excerpt, needed: number): boolean 
 function pitchOf(glyphs: Glyph[]): number {
   const [[x0, y0] = [0, 0], [x1, y1] = [0, 0]] = [glyphs[0]?.at, glyphs.at(-1)?.at];
   return Math.hypot(x1 - x0, y1 - y0) / usualSpan(glyphs);
+}
+
+/** Whether the excerpt ends a narrowed line at the label's far side, where a bottle turns away. */
+export function reachesRim({ line, end }: Excerpt): boolean {
+  return (
+    end === line.text.length &&
+    line.fragments.every(({ box, sheet, line: { glyphs } }) => {
+      const beside = sheet.filter(
+        (other) =>
+          Math.abs(other.box.middle - box.middle) < 8 * box.height && other.box.left < box.right,
+      );
+      const isOutermost = beside.every((other) => other.box.right < box.right + box.height / 2);
+      return isOutermost && pitchOf(glyphs.slice(-END_GLYPHS)) < NARROWED * box.height;
+    })
+  );
 }
 
 /** Whether the print may go on, past the photo's edge or around the bottle, in every view. */
