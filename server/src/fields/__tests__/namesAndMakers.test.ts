@@ -24,6 +24,7 @@ test('mends look-alike letters in the name and never in the raw text', () => {
   const { reagentName, rawText } = read('^Dimethyi carbonate');
   assert.deepEqual([reagentName, rawText], ['Dimethyl carbonate', 'Dimethyi carbonate']);
   assert.equal(nameIn('^Cobalt(ll) chlorlde'), 'Cobalt(II) chloride');
+  assert.equal(nameIn('^MAG NESIUM OXIDE'), 'MAGNESIUM OXIDE');
   assert.equal(nameIn('^S0DIUM HYDROXDE'), 'SODIUM HYDROXIDE');
 });
 

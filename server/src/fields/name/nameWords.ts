@@ -1,7 +1,7 @@
 import { plainPrint } from '@/core/plainPrint';
 
 import { sum } from '../../transcript/statistics';
-import { lookUpWord, type KnownWord, type WordKind } from '../wording/lexicon';
+import { listedWord, lookUpWord, type KnownWord, type WordKind } from '../wording/lexicon';
 
 export interface NameWord {
   text: string;
@@ -10,6 +10,7 @@ export interface NameWord {
 
 /** Letters, and any digit among them that may be a misread letter. */
 const WORD = /\p{L}(?:\p{L}|[01](?=\p{L})|(?<=\p{Ll}{3})[01]\b)+/gu;
+const SPACE_BETWEEN_WORDS = /(?<=(\p{L}+)) (?=(\p{L}{2,}))/gu;
 const ROMAN_NUMERAL = /(?<=\( ?)(?:[Il1i]{2,3}|[Il1]V|V[Il1]{1,2})(?= ?\))|(?<= )[Il]{1,3}(?= |$)/g;
 const NAMING: Record<WordKind, number> = {
   substance: 1,
@@ -44,10 +45,17 @@ function mendedWord(word: string): string {
     : spelling;
 }
 
+function withoutStraySpace(space: string, before: string, after: string): string {
+  const isOneWord = listedWord(before + after) && !(listedWord(before) && listedWord(after));
+  return isOneWord ? '' : space;
+}
+
 /** A name as it was printed, as far as the vocabulary can tell: "Dimethyi" is "Dimethyl". */
 export function mendedName(name: string): string {
   return name
+    .replace(SPACE_BETWEEN_WORDS, withoutStraySpace)
     .replace(WORD, mendedWord)
+    .replace(/(?<=\p{L})(?: -|- )(?=\p{L})/gu, '-')
     .replace(ROMAN_NUMERAL, (numeral) => numeral.replace(/[^V]/g, 'I'))
     .replace(/\(([^()[\]]*)\]/g, '($1)');
 }

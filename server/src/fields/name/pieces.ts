@@ -23,7 +23,7 @@ export interface Piece extends Excerpt {
 
 /** A purity and all after it. A lower percentage is a strength, which belongs to the name. */
 const PURITY = /(?:[,;] ?|[≥>]=? ?|\bmin\.? ?|\b(?=9[7-9]))[\d.,+ -]*\d\+? ?%.*/gi;
-const DETAILS = /\bfor \d.*|, ?\d[\d.,± ]*(?:[mµu]?g|U)\/.*|\bw\/o? .*/g;
+const DETAILS = /\bfor \d.*|, ?\d[\d.,± ]*(?:[mµu]?g|U) ?\/.*|\bw\/o? .*/g;
 const TRADE_MARK = /[®™©@?"]|(?<=\p{Ll}) ?T ?M\b| TM\b/gu;
 const RUN = /[\p{L}\d([][^\t]*[\p{L}\d)\]%+-]/gu;
 const MEASURED = /[<≤=]|\b0[.,]0\d* ?%|\bmax\b|\.{3}|\[[+-]\]/i;

@@ -60,7 +60,7 @@ const endingOf = (word: string) =>
     .replace(/c$/, 'e')
     .replace(/[^aeo]/g, '');
 
-function listedWord(word: string): KnownWord | undefined {
+export function listedWord(word: string): KnownWord | undefined {
   const [listed] = nearestTo(wholeWords, bonesOf(word), 0);
   return listed && { ...listed, isGuess: false };
 }
@@ -94,13 +94,16 @@ function systematicName(word: string): KnownWord | undefined {
 function misreadWord(word: string): KnownWord | undefined {
   const near = nearestTo(wholeWords, bonesOf(word), slipsAllowedIn(word.length + 2));
   // Blur turns "hydroxide" into "hydroxde", but never "insulin" into "inulin".
-  const [listed, rival] = near.filter(({ spelling }) => outlineOf(spelling) === outlineOf(word));
-
+  const blurred = near.filter(({ spelling }) => outlineOf(spelling) === outlineOf(word));
+  const [like, rival] = blurred.length > 0 || word.length <= 6 ? blurred : near;
+  if (!like) return undefined;
+  const isSameSubstance = blurred.length > 0 && endingOf(like.spelling) === endingOf(word);
   const isMendable =
-    listed && !rival && word.length > 4 && endingOf(listed.spelling) === endingOf(word);
-  if (isMendable) return { ...listed, isGuess: true };
-  const [like] = word.length > 6 ? near : [listed];
-  return like && { kind: like.kind, spelling: word, isGuess: true };
+    !rival &&
+    like.spelling.length > 4 &&
+    (isSameSubstance ||
+      (like.kind === 'product' && word.length > 7 && word.endsWith(like.spelling.slice(-1))));
+  return { kind: like.kind, spelling: isMendable ? like.spelling : word, isGuess: true };
 }
 
 function byItsLook(word: string): KnownWord | undefined {

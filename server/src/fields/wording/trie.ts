@@ -12,9 +12,11 @@ interface Prefix<T> {
 
 /** A second slip is believed only this far into a key, which also keeps the search small. */
 const CHARACTERS_PER_SLIP = 4;
+const LENGTHS_FOR_SLIPS = [6, 11, 18];
 
 /** How many slips a key of this length can bear and still not be taken for another. */
-export const slipsAllowedIn = (length: number) => (length >= 11 ? 2 : length >= 6 ? 1 : 0);
+export const slipsAllowedIn = (length: number) =>
+  LENGTHS_FOR_SLIPS.filter((needed) => length >= needed).length;
 
 const emptyTrie = <T>(): Trie<T> => ({ branches: new Map(), entries: [] });
 

@@ -13,7 +13,11 @@ export const PRODUCT_WORDS = words(`
   plasma urine western blot nutrient macconkey mueller hinton sabouraud luria bertani potato malt soy
   soya soybean tryptic beef meat brain heart infusion bile plate count selective bacteriological
   dulbecco dulbeccos eagle modified minimum essential balanced buffered hanks murashige skoog gram
-  molecular sieve sieves rapid total free universal amino pH mAb pAb`);
+  molecular sieve sieves rapid total free universal amino pH mAb pAb buffers reagents standards tests paper
+  cassette column columns cartridge discs titrant electrolyte developer fixative mountant mounting
+  decolorizer staining stripping resuspension neutralization dilution enrichment growth basal
+  triple sugar coliform salmonella shigella listeria anaerobic viability proliferation
+  quantification expression recovery cleanup viral nucleic tissue stem`);
 
 /** Words that qualify a name and follow it, but name nothing by themselves. */
 export const FORM_WORDS = words(`
@@ -21,7 +25,8 @@ export const FORM_WORDS = words(`
   heptahydrate octahydrate nonahydrate decahydrate dodecahydrate hemihydrate monobasic dibasic tribasic
   salt salts base basic acidic neutral powder pellets flakes granules granular crystals crystalline
   turnings dust foil wire metal liquid tablets glacial absolute concentrated fuming activated active
-  denatured distilled deionized soluble dried fused precipitated light heavy white`);
+  denatured distilled deionized soluble dried fused precipitated light heavy white resublimed lumps
+  chips shot ribbon fine coarse mesh saturated aqueous dilute lyophilized low high mini midi maxi plus`);
 
 /** Words that join the parts of a name. */
 export const JOINING_WORDS = words('and for with without of in from de di du da do et y');

@@ -19,7 +19,9 @@ const IONS = `
   nitroprusside oleate oxalate oxide pentoxide perchlorate periodate permanganate peroxide persulfate
   persulphate phosphate phosphite phthalate pyruvate salicylate selenate selenite silicate stearate
   succinate sulfate sulfide sulfite sulphate sulphide sulphite tartrate tetraborate thiocyanate
-  thiosulfate thiosulphate trioxide tungstate vanadate`;
+  thiosulfate thiosulphate trioxide tungstate vanadate bisulphate bisulphite
+  monoxide trisodium tripotassium tetrasodium diammonium pyrophosphate orthophosphate metavanadate
+  hexacyanoferrate hydrobromide dihydrochloride isothiocyanate malate maleate fumarate propionate`;
 
 const ACIDS = `
   acid acetic adipic ascorbic aspartic barbituric benzoic boric boronic butyric carboxylic chromic
@@ -40,14 +42,19 @@ const ORGANICS = `
   methyl methylene naphthalene naphthol ninhydrin octane octanol paraffin paraformaldehyde pentane
   petroleum phenanthroline phenol phenyl piperidine polyethylene polyvinyl propanol propylene pyridine
   pyrogallol quinoline resorcinol silica silicone soda styrene sulfoxide sulphoxide talc tetrachloride
-  tetrahydrofuran thiourea thymol toluene triethanolamine triethylamine urea vanillin water xylene`;
+  tetrahydrofuran thiourea thymol toluene triethanolamine triethylamine urea vanillin water xylene xylenes
+  benzoin benzil biphenyl butanone carbazole cumene dithizone eugenol furfural hexamine iodoform
+  limonene morpholine naphtha nitrobenzene pyrrole quinine saccharin spirit turpentine zeolite
+  amberlite dowex sephadex sepharose ficoll percoll pluronic tergitol nonidet balsam gum`;
 
 const DYES = `
   acridine alcian alizarin azure black blue brilliant bromocresol bromophenol bromothymol carbol
   carmine congo coomassie crystal eosin eriochrome ethidium fluorescein fuchsin gentian giemsa green
   haematoxylin hematoxylin hoechst indigo leishman litmus lugol malachite murexide nigrosin orange
   orcein phenolphthalein ponceau propidium purple red resazurin rhodamine safranin sudan toluidine
-  trypan violet yellow benedict fehling nessler biuret folin ciocalteu kovacs schiff bradford`;
+  trypan violet yellow benedict fehling nessler biuret folin ciocalteu kovacs schiff bradford
+  wright ziehl neelsen barfoed molisch millon seliwanoff tollens dragendorff drabkin laemmli
+  karl fischer wijs calcein calmagite ferroin xylenol thymolphthalein`;
 
 const BIOCHEMICALS = `
   actin adenine adenosine agar agarose alanine albumin amphotericin ampicillin amylase arabinose
@@ -60,7 +67,11 @@ const BIOCHEMICALS = `
   polymerase proline protease protein proteinase puromycin quercetin riboflavin ribose serine
   sorbitol starch streptavidin streptomycin sucrose tetracycline thiamine threonine transcriptase
   trehalose tris triton trizma trypsin tryptone tryptophan tubulin tween tyrosine valine vitamin
-  xylose yeast bilirubin triglycerides polysorbate`;
+  xylose yeast bilirubin triglycerides polysorbate aprotinin blasticidin
+  ciprofloxacin colchicine creatine cycloheximide cytosine dopamine erythromycin geneticin guanine
+  hygromycin inulin kinetin laminin leupeptin matrigel melatonin neomycin nystatin pancreatin papain
+  rapamycin rifampicin saponin spectinomycin spermidine tamoxifen thrombin thymidine thymine
+  tocopherol tricine uracil urease uridine vancomycin xylitol cetrimide endonuclease exonuclease`;
 
 /** Written with their own capitals. */
 const ABBREVIATIONS = `
