@@ -7,7 +7,6 @@ import { commonText } from '@/i18n/common';
 import { newScanText, photoCountHint } from '@/i18n/newScan';
 import { ActionBar } from '@/ui/components/ActionBar';
 import type { Action } from '@/ui/components/ActionButton';
-import { Notice } from '@/ui/components/Notice';
 import { leaveScreen } from '@/ui/components/Page';
 import { useToast } from '@/ui/components/Toast';
 import { useLeaveGuard } from '@/ui/components/useLeaveGuard';
@@ -64,9 +63,7 @@ export function DraftActions({
       <ActionBar
         actions={actions}
         hint={countMatters ? photoCountHint(mode, images.length, shortfall) : undefined}
-      >
-        {block && <Notice tone="warning" icon="cloud-off-outline" {...newScanText.blocks[block]} />}
-      </ActionBar>
+      />
       {guard.asking && <KeepDraftDialog scanId={id} onLeave={guard.leave} onStay={guard.stay} />}
     </>
   );

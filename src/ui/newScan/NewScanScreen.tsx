@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SCAN_MODES } from '@/core/photoRules';
@@ -6,7 +7,6 @@ import { awaitsExtraction } from '@/core/status';
 import { modeNames } from '@/i18n/common';
 import { newScanText } from '@/i18n/newScan';
 import { CameraSheet } from '@/ui/camera/CameraSheet';
-import { Notice } from '@/ui/components/Notice';
 import { Page } from '@/ui/components/Page';
 import { PageSpinner } from '@/ui/components/PageMessage';
 import { pageStyles } from '@/ui/components/PageScroll';
@@ -15,15 +15,19 @@ import { space } from '@/ui/theme';
 
 import { DraftActions } from './DraftActions';
 import { DraftPhotos } from './DraftPhotos';
+import { Guidance } from './Guidance';
 import { PhotoSources } from './PhotoSources';
 import { SecondPhotoDialog } from './SecondPhotoDialog';
 import { useNewScan } from './useNewScan';
 
-const TIP_ICONS = { standard: 'crop-free', advanced: 'rotate-360' } as const;
-
 export function NewScanScreen() {
   const scan = useNewScan();
   const { id, mode, status, loading, adding } = scan.draft;
+  const scroller = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (scan.problems.length > 0) scroller.current?.scrollTo({ y: 0 });
+  }, [scan.problems]);
 
   if (status && !awaitsExtraction(status)) return <Redirect href={`/processing/${id}`} />;
   return (
@@ -32,7 +36,7 @@ export function NewScanScreen() {
         <PageSpinner />
       ) : (
         <>
-          <ScrollView contentContainerStyle={[pageStyles.column, styles.content]}>
+          <ScrollView ref={scroller} contentContainerStyle={[pageStyles.column, styles.content]}>
             <Segmented
               label={newScanText.mode}
               values={SCAN_MODES}
@@ -40,7 +44,7 @@ export function NewScanScreen() {
               value={mode}
               onChange={scan.changeMode}
             />
-            <Notice tone="neutral" icon={TIP_ICONS[mode]} {...newScanText.tips[mode]} />
+            <Guidance mode={mode} problems={scan.cameraOpen ? [] : scan.problems} />
             <DraftPhotos scan={scan} />
           </ScrollView>
           <PhotoSources scan={scan} />

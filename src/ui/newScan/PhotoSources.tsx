@@ -5,7 +5,6 @@ import { ActionRow } from '@/ui/components/ActionBar';
 import { pageStyles } from '@/ui/components/PageScroll';
 import { space } from '@/ui/theme';
 
-import { Problems } from './Problems';
 import type { NewScan } from './useNewScan';
 
 /** Camera and Library. They do not scroll, so the thumb finds them in one place for every bottle. */
@@ -13,7 +12,6 @@ export function PhotoSources({ scan }: { scan: NewScan }) {
   const shared = { kind: 'secondary', disabled: scan.draft.adding } as const;
   return (
     <View style={[pageStyles.column, styles.sources]}>
-      {!scan.cameraOpen && <Problems problems={scan.problems} />}
       <ActionRow
         actions={[
           {
@@ -34,4 +32,4 @@ export function PhotoSources({ scan }: { scan: NewScan }) {
   );
 }
 
-const styles = StyleSheet.create({ sources: { paddingVertical: space.md, gap: space.sm } });
+const styles = StyleSheet.create({ sources: { paddingVertical: space.md } });

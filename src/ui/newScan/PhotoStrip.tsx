@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 import { MOST_PHOTOS } from '@/core/draft';
 import { PHOTO_COUNTS, type ScanMode } from '@/core/photoRules';
 import type { ScanImage } from '@/core/scan';
+import { usePastDoubleTap } from '@/hooks/doubleTap';
 import { photoText } from '@/i18n/newScan';
 import { Icon } from '@/ui/components/Icon';
 import { Photo } from '@/ui/components/Photo';
@@ -44,6 +45,7 @@ function Thumbnail({
   onShow,
 }: { image: ScanImage } & Pick<Props, 'onRemove' | 'onShow'>) {
   const position = image.order + 1;
+  const removable = usePastDoubleTap(position);
   const photo = <Photo name={image.thumbnailUri} style={styles.tile} />;
   return (
     <>
@@ -63,6 +65,7 @@ function Thumbnail({
         role="button"
         aria-label={photoText.remove(position)}
         onPress={() => onRemove(image.id)}
+        disabled={!removable}
         hitSlop={CROSS_REACH}
         style={({ pressed }) => [styles.cross, pressed && styles.pressed]}
       >

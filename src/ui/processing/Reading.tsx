@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 
 import type { ScanImage } from '@/core/scan';
+import { usePastDoubleTap } from '@/hooks/doubleTap';
 import { commonText } from '@/i18n/common';
 import { processingText } from '@/i18n/processing';
 import { ActionBar } from '@/ui/components/ActionBar';
@@ -12,15 +12,8 @@ import { space } from '@/ui/theme';
 
 import { SentPhotos } from './SentPhotos';
 
-const DOUBLE_TAP_MS = 400;
-
 export function Reading({ images, onCancel }: { images: ScanImage[]; onCancel(): void }) {
-  // Cancel appears where Extract or Retry just was, and must not catch the second of a double tap.
-  const [armed, setArmed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const armed = usePastDoubleTap();
 
   return (
     <>
