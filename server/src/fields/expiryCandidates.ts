@@ -21,7 +21,7 @@ const WEIGHTS = {
   garbled: -2,
   remote: -5,
 };
-const NEEDED_CONFIDENCE = 0.85;
+const NEEDED_CONFIDENCE = 0.8;
 const LATEST_PLAUSIBLE_DAY = '2060';
 
 interface PrintedDate extends Excerpt {

@@ -14,7 +14,7 @@ interface CodeReading {
 }
 
 /** A wrong lot is the costliest mistake, so a lot has to be the clearest. */
-const NEEDED_CONFIDENCE = { lot: 0.93, catalog: 0.85 };
+const NEEDED_CONFIDENCE = { lot: 0.9, catalog: 0.75 };
 const SURE_CAPTION = 0.6;
 
 /** Why a person should compare this code with the label, if they should. */

@@ -6,7 +6,7 @@ import type { Label } from './label';
 import { usualSpan } from './layout';
 
 /** Lines lower than this, in pixels, are misread even when the model feels sure. */
-const SMALLEST_SAFE_HEIGHT = 13;
+const SMALLEST_SAFE_HEIGHT = 9;
 /** Print whose last characters are this much narrower than the rest is turning round a bottle. */
 const FORESHORTENED = 0.6;
 const NARROWED = 0.55;
