@@ -9,8 +9,11 @@ export const BODY_BYTE_LIMIT =
 /** Twice what the app sends, so that a script can post a 12-megapixel photo as it is. */
 export const PIXEL_EDGE_LIMIT = 2 * PHOTO_LONG_EDGE;
 
-/** What the relay holds at once, from the start of an upload to its answer. */
-export const QUEUE_LIMITS = { requests: 32, bytes: 2 * BODY_BYTE_LIMIT };
+/**
+ * What the relay holds at once, from the start of an upload to its answer. On a slow machine the
+ * end of a longer queue would miss the deadline.
+ */
+export const QUEUE_LIMITS = { requests: 16, bytes: 2 * BODY_BYTE_LIMIT };
 
 /** Under the app's 60 s, so that the app hears why. */
 export const DEADLINE_MS = 55_000;
