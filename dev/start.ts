@@ -8,6 +8,15 @@ import { startRelay } from '../server/src/relay';
 import { runExpo } from './expoCli';
 import { freePort } from './freePort';
 
+function welcome(address: string, openRelay?: string) {
+  const lines = [
+    `Lotmark is running. Open ${address}`,
+    'The first visit builds the app, which can take a minute. Labels to try are in dev/samples.',
+    openRelay && `Phones on this network reach the relay at ${openRelay}, without TLS.`,
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
 async function main() {
   const { values: options } = parseArgs({
     options: {
@@ -26,6 +35,7 @@ async function main() {
     PORT: '0',
     RELAY_TOKEN: randomUUID(),
   });
+  console.log('Starting the label reader…');
   const relay = await startRelay(config, {
     allowedOrigins: [address, `http://127.0.0.1:${port}`],
     allowPlainHttp: true,
@@ -43,7 +53,7 @@ async function main() {
   );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
   createInterface(expo.stdout!).on('line', (line) => {
-    console.log(line.includes('Waiting on') ? `\nLotmark is running. Open ${address}\n` : line);
+    console.log(line.includes('Waiting on') ? welcome(address, options.lan && relay.url) : line);
   });
 
   await once(expo, 'exit');

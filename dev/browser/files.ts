@@ -7,13 +7,8 @@ const parts = createStore('lotmark-files', 'parts');
 const partsOf = (name: string) => IDBKeyRange.bound([name, 0], [name, Infinity]);
 const addresses = new Map<string, string>();
 
-function forgetAddress(name: string) {
-  URL.revokeObjectURL(addresses.get(name) ?? '');
-  addresses.delete(name);
-}
-
 function addPart(name: string, part: Blob) {
-  forgetAddress(name);
+  addresses.delete(name);
   return parts('readwrite', async (store) => {
     store.put(part, [name, await promisifyRequest(store.count(partsOf(name)))]);
     await promisifyRequest(store.transaction);
@@ -58,7 +53,8 @@ export const browserFiles: FileStore = {
     parts('readwrite', async (store) => {
       for (const name of names) store.delete(partsOf(name));
       await promisifyRequest(store.transaction);
-      names.forEach(forgetAddress);
+      // Not revoked: a row that is on its way off the screen may still be loading its photo.
+      for (const name of names) addresses.delete(name);
     }),
   list: async () => [...new Set((await keys<[string, number]>(parts)).map(([name]) => name))],
   // A browser's temporary copies go with the page.

@@ -19,6 +19,10 @@
         margin: auto;
         font: 16px system-ui;
       }
+      /* expo-camera mirrors a webcam's preview, which makes a label read backwards. */
+      video {
+        transform: none !important;
+      }
     </style>
   </head>
   <body>
