@@ -2,7 +2,8 @@ const expo = require('eslint-config-expo/flat');
 
 // Each place, and the places that it may import besides itself.
 const MAY_IMPORT = {
-  'index.ts': ['src/ui', 'src/providers', 'src/services'],
+  'index.ts': ['src/registerApp.tsx', 'src/services'],
+  'src/registerApp.tsx': ['src/providers', 'src/services', 'src/i18n'],
   app: ['src/ui', 'src/providers'],
   'src/ui': ['src/hooks', 'src/i18n', 'src/core'],
   'src/hooks': ['src/providers', 'src/services', 'src/repositories', 'src/core'],

@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpo } from '../../dev/expoCli';
+import { expoExport } from '../../dev/expoCli';
 
 const ROOT = path.join(__dirname, '../..');
 const BUILD_FOLDER = path.join(ROOT, 'dev/dist');
@@ -33,13 +32,10 @@ export async function webBuild(): Promise<string> {
   if (existsSync(stamp)) return BUILD_FOLDER;
 
   console.log('Building the app for the browser…');
-  const expo = runExpo(
-    ['export', '--platform', 'web', '--output-dir', BUILD_FOLDER],
-    { EXPO_PUBLIC_RELAY_URL: RELAY_PATH, EXPO_PUBLIC_RELAY_TOKEN: '' },
-    ['ignore', 'ignore', 'inherit'],
-  );
-  const [code] = await once(expo, 'exit');
-  if (code !== 0) throw new Error('The browser build failed.');
+  await expoExport(['--platform', 'web'], {
+    EXPO_PUBLIC_RELAY_URL: RELAY_PATH,
+    EXPO_PUBLIC_RELAY_TOKEN: '',
+  });
   writeFileSync(stamp, '');
   return BUILD_FOLDER;
 }
