@@ -41,22 +41,26 @@ export function settle(
   { chosen, rivals }: Choice = { rivals: [] },
 ): Candidate | undefined {
   if (!chosen) return undefined;
-  const worthOffering = rivals.filter(
+  const strong = rivals.filter(
     ({ value, score }) =>
-      score >= Math.min(CONVINCING, chosen.score / 2) && !bare(chosen.value).includes(bare(value)),
+      score >= Math.min(CONVINCING, chosen.score - CLOSE_CALL) &&
+      !bare(chosen.value).includes(bare(value)),
   );
-  const others = worthOffering.filter((rival) => !haveSamePrint(rival, chosen));
+  const others = strong.filter((rival) => !haveSamePrint(rival, chosen));
 
   // A strong rival that is never in the same photo may be on another bottle altogether.
   const elsewhere = others.filter(
-    (rival) =>
-      rival.score >= Math.min(CONVINCING, chosen.score - CLOSE_CALL) &&
-      !viewsOf(rival).some((view) => viewsOf(chosen).includes(view)),
+    (rival) => !viewsOf(rival).some((view) => viewsOf(chosen).includes(view)),
   );
   const disputed = [
     ...(EXACT_FIELDS.includes(field) ? dissentingReadings(chosen) : []),
     ...valuesOf(elsewhere),
   ];
+  // Each alternative is one tap from the record, so a garbled or far-fetched rival is left out.
+  const worthOffering = strong.filter(
+    ({ score, doubt }) =>
+      chosen.doubt !== 'lookAlike' && doubt !== 'faint' && chosen.score - score < 2 * CLOSE_CALL,
+  );
   return {
     ...chosen,
     doubt:

@@ -20,6 +20,12 @@ test('joins a name that wraps or hyphenates, but not its translations', () => {
   assert.equal(nameIn('^Acide formique\n^Formic acid\n^Ácido fórmico'), 'Formic acid');
 });
 
+test('places a wrapped name over all its lines', () => {
+  const { evidence, lines } = read('^Lithium\n^tetraborate');
+  const [topLeft, , bottomRight] = evidence.reagentName.place.corners;
+  assert.deepEqual([topLeft, bottomRight], [lines[0].place.corners[0], lines[1].place.corners[2]]);
+});
+
 test('mends look-alike letters in the name and never in the raw text', () => {
   const { reagentName, rawText } = read('^Dimethyi carbonate');
   assert.deepEqual([reagentName, rawText], ['Dimethyl carbonate', 'Dimethyi carbonate']);

@@ -97,7 +97,9 @@ export function nameCandidates(label: Label, taken: Excerpt[]): Candidate[] {
       remote: first.line.remoteness,
     });
     // The name as it was read, and without its last line in case that is not part of it.
-    const alternatives = [text, mendedName(joined(name.slice(0, -1)))].filter(Boolean);
+    const alternatives = [text, mendedName(joined(name.slice(0, -1)))].filter(
+      (other) => other && !isUnfinished(other),
+    );
     return {
       value: mendedName(text),
       excerpts: name,
