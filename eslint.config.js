@@ -37,9 +37,10 @@ module.exports = [
     files: ['src/core/**'],
     ignores: ['**/__tests__/**'],
     rules: {
+      'import/no-nodejs-modules': 'error',
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(react|@?expo|node:)', message: 'Core rules stay pure.' }] },
+        { patterns: [{ regex: '^(react|@?expo)', message: 'Core rules stay pure.' }] },
       ],
     },
   },

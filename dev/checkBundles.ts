@@ -18,8 +18,7 @@ function sourcesOf(platform: string): string[] {
 async function main() {
   // Hermes ships no compiler for Linux on Arm.
   const canCompile = process.platform !== 'linux' || process.arch === 'x64';
-  await expoExport([
-    ROOT,
+  await expoExport(ROOT, [
     '--source-maps',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     ...(canCompile ? [] : ['--no-bytecode']),

@@ -1,17 +1,19 @@
-import { spawn, type StdioOptions } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Runs an Expo command on the dev project, unless the arguments name another. */
-export function runExpo(args: string[], env: Record<string, string>, stdio: StdioOptions) {
+/** Runs an Expo command. Its errors go to the terminal; the caller reads its other output. */
+export function runExpo(project: string, args: string[], env: Record<string, string> = {}) {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: __dirname,
+    cwd: project,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-    stdio,
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
 
-export async function expoExport(args: string[], env: Record<string, string> = {}) {
-  const expo = runExpo(['export', ...args], env, ['ignore', 'ignore', 'inherit']);
+/** Bundles a project into its dist folder. */
+export async function expoExport(project: string, args: string[], env?: Record<string, string>) {
+  const expo = runExpo(project, ['export', ...args], env);
+  expo.stdout.resume();
   const [code] = await once(expo, 'exit');
   if (code !== 0) throw new Error('The app could not be bundled.');
 }

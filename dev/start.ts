@@ -42,6 +42,7 @@ async function main() {
   });
 
   const expo = runExpo(
+    __dirname,
     ['start', '--port', String(port), options.lan ? '--lan' : '--localhost'],
     {
       EXPO_PUBLIC_RELAY_URL: relay.url,
@@ -49,10 +50,9 @@ async function main() {
       // Keeps Expo from downloading its desktop debugger.
       EXPO_UNSTABLE_HEADLESS: '1',
     },
-    ['ignore', 'pipe', 'inherit'],
   );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
-  createInterface(expo.stdout!).on('line', (line) => {
+  createInterface(expo.stdout).on('line', (line) => {
     console.log(line.includes('Waiting on') ? welcome(address, options.lan && relay.url) : line);
   });
 

@@ -32,7 +32,7 @@ export async function webBuild(): Promise<string> {
   if (existsSync(stamp)) return BUILD_FOLDER;
 
   console.log('Building the app for the browser…');
-  await expoExport(['--platform', 'web'], {
+  await expoExport(path.dirname(BUILD_FOLDER), ['--platform', 'web'], {
     EXPO_PUBLIC_RELAY_URL: RELAY_PATH,
     EXPO_PUBLIC_RELAY_TOKEN: '',
   });
