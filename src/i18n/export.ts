@@ -32,7 +32,7 @@ export const exportText = {
       ]
         .filter(Boolean)
         .join('\n'),
-    body: 'The file says which.',
+    body: 'Included, and flagged in the file.',
   },
 
   format: {

@@ -38,7 +38,7 @@ export function workbookEncoder(options: ExportOptions, wording: ExportWording):
       const book = utils.book_new();
       utils.book_append_sheet(book, scans.build(), 'Scans');
       if (options.includeMetadata) utils.book_append_sheet(book, metadata.build(), 'Metadata');
-      // Outside Node a "buffer" is a Uint8Array. Numbers on iOS needs the shared string table.
+      // Outside Node a "buffer" is a Uint8Array. Some readers unescape only shared strings.
       return writeXLSX(book, { type: 'buffer', bookSST: true, compression: true });
     },
   };

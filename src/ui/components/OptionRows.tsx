@@ -23,6 +23,8 @@ interface RowProps extends Option {
 
 /** The whole row is the control; the radio or switch at its end only pictures the state. */
 function OptionRow({ role, label, hint, checked, disabled, onPress, children }: RowProps) {
+  // The hint stays readable, since it says how to enable the option.
+  const dimmed = disabled && styles.disabled;
   return (
     <TouchableRipple
       role={role}
@@ -30,14 +32,16 @@ function OptionRow({ role, label, hint, checked, disabled, onPress, children }: 
       disabled={disabled}
       onPress={onPress}
       borderless
-      style={[styles.row, disabled && styles.disabled]}
+      style={styles.row}
     >
       <View style={styles.content}>
         <View style={styles.words}>
-          <Text variant="bodyLarge">{label}</Text>
+          <Text variant="bodyLarge" style={dimmed}>
+            {label}
+          </Text>
           {!!hint && <MutedText variant="bodySmall">{hint}</MutedText>}
         </View>
-        {children}
+        <View style={dimmed}>{children}</View>
       </View>
     </TouchableRipple>
   );

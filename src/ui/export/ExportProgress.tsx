@@ -21,7 +21,12 @@ export function ExportProgress({ done, total, onCancel }: Props) {
       <View style={styles.meter}>
         <MutedText>{done < total ? text.reading(done, total) : text.writing}</MutedText>
         <View>
-          <ProgressBar progress={done / total} aria-label={text.label} style={styles.bar} />
+          <ProgressBar
+            animatedValue={done / total}
+            aria-label={text.label}
+            aria-valuenow={Math.round((100 * done) / total)}
+            style={styles.bar}
+          />
         </View>
       </View>
       <ActionButton kind="link" label={commonText.cancel} onPress={onCancel} />
