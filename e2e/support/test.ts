@@ -2,9 +2,10 @@ import { test as base, expect } from '@playwright/test';
 
 import { AppDriver } from './appDriver';
 
-// Chromium's own line about a request that a test has cut off or had refused.
-const isRefusedExtraction = (text: string, url: string) =>
-  text.startsWith('Failed to load resource') && url.endsWith('/extract');
+// Chromium's own line about a refused extraction, or about the tab's icon while offline.
+const isStagedNetworkFault = (text: string, url: string) =>
+  (text.startsWith('Failed to load resource') && url.endsWith('/extract')) ||
+  (text.endsWith('ERR_INTERNET_DISCONNECTED') && url.endsWith('/favicon.ico'));
 
 export const test = base.extend<{ app: AppDriver; consoleErrors: string[] }>({
   app: ({ page }, provide) => provide(new AppDriver(page)),
@@ -15,7 +16,7 @@ export const test = base.extend<{ app: AppDriver; consoleErrors: string[] }>({
       const errors: string[] = [];
       context.on('weberror', (event) => errors.push(String(event.error().stack)));
       context.on('console', (message) => {
-        const expected = isRefusedExtraction(message.text(), message.location().url);
+        const expected = isStagedNetworkFault(message.text(), message.location().url);
         if (message.type() === 'error' && !expected) errors.push(message.text());
       });
       await provide(errors);

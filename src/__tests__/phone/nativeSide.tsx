@@ -56,7 +56,10 @@ jest.mock('expo-image-manipulator', () => ({
       let size = JSON.parse(new File(uri).textSync());
       const saveAsync = async () => mockPhoto('ImageManipulator', size);
       return {
-        resize: (smaller) => (size = smaller),
+        resize({ width, height }) {
+          const scale = width ? width / size.width : height / size.height;
+          size = { width: Math.round(size.width * scale), height: Math.round(size.height * scale) };
+        },
         renderAsync: async () => ({ ...size, saveAsync, release() {} }),
         release() {},
       };
