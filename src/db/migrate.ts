@@ -11,6 +11,8 @@ export async function migrate(connection: Sql): Promise<Database> {
   if (version > MIGRATIONS.length) throw new NewerFormatError();
 
   await connection.script('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  // Up to 32 MB, where the default 2 MB has every search of a large library read the disk again.
+  await connection.script('PRAGMA cache_size = -32000;');
   const db = queuedDatabase(connection);
   for (const [index, statements] of MIGRATIONS.entries()) {
     if (index < version) continue;
