@@ -10,8 +10,9 @@ const PAGE_SIZE = 40;
 export type ScanList = ReturnType<typeof useScanList>;
 
 /** The scans that match, a page at a time. */
-export function useScanList(search: string) {
+export function useScanList(typed: string) {
   const { db } = useServices();
+  const search = typed.trim();
   const query = useInfiniteQuery({
     queryKey: [SCANS_KEY, 'list', search],
     queryFn: ({ pageParam, signal }) =>

@@ -1,6 +1,10 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { deleteScans } from '@/services/deletion/deleteData';
+
 import { useMatchingIds } from './scanList';
+import { SCANS_KEY, useServices } from './services';
 import { sharedState } from './sharedState';
 
 /** Null outside selection mode. */
@@ -28,4 +32,14 @@ export function useHiddenCount(ids: string[], search: string): number | undefine
   const { data: matches } = useMatchingIds(search);
   const shown = useMemo(() => matches && new Set(matches), [matches]);
   return shown && ids.filter((id) => !shown.has(id)).length;
+}
+
+/** Pending until the list has been read again, so that the deleted rows never show once more. */
+export function useDeleteSelected() {
+  const services = useServices();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (ids: string[]) => deleteScans(services, ids),
+    onSettled: () => client.invalidateQueries({ queryKey: [SCANS_KEY] }),
+  });
 }

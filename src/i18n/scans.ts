@@ -5,7 +5,7 @@ export const scansText = {
   export: 'Export',
   empty: {
     title: 'No scans yet',
-    body: 'Photograph a reagent label, and Lotmark turns it into a record that you can check, search and export.',
+    body: 'Photograph a reagent label, and Lotmark turns it into a record to search and export.',
   },
   row: {
     notRead: 'Not read yet',

@@ -1,5 +1,6 @@
 export const tableText = {
   label: 'Records',
+  rowHint: 'Opens the record',
   doubtful: 'To check',
   blank: '–',
   empty: {

@@ -8,7 +8,7 @@ import { Notice } from '@/ui/components/Notice';
 import { pageStyles } from '@/ui/components/PageScroll';
 import { space } from '@/ui/theme';
 
-function useBanner(): ComponentProps<typeof Notice> | null {
+function useBanner(searching: boolean): ComponentProps<typeof Notice> | null {
   const online = useOnline();
   const block = useExtractionBlock();
   const { waiting, progress, start, stop } = useExtractAll();
@@ -23,7 +23,7 @@ function useBanner(): ComponentProps<typeof Notice> | null {
       action: { label: text.stop, onPress: stop },
     };
   }
-  if (block || waiting === 0) return null;
+  if (block || searching || waiting === 0) return null;
   return {
     tone: 'accent',
     icon: 'tray-full',
@@ -33,8 +33,8 @@ function useBanner(): ComponentProps<typeof Notice> | null {
 }
 
 /** Says that the device is offline and, once it is back, offers to send the drafts that waited. */
-export function ConnectionBanner() {
-  const banner = useBanner();
+export function ConnectionBanner({ searching }: { searching: boolean }) {
+  const banner = useBanner(searching);
   if (!banner) return null;
   return (
     <View aria-live="polite" style={[pageStyles.column, styles.banner]}>

@@ -1,5 +1,4 @@
-import { useDeleteScans } from '@/hooks/deletion';
-import { endSelection } from '@/hooks/selection';
+import { endSelection, useDeleteSelected } from '@/hooks/selection';
 import { commonText } from '@/i18n/common';
 import { selectionText } from '@/i18n/scans';
 import { AppDialog } from '@/ui/components/AppDialog';
@@ -16,7 +15,7 @@ interface Props {
 
 export function DeleteSelectedDialog({ ids, warning, onDismiss }: Props) {
   const toast = useToast();
-  const { mutate, isPending, error } = useDeleteScans();
+  const { mutate, isPending, error } = useDeleteSelected();
 
   function onSuccess() {
     endSelection();

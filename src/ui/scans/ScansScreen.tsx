@@ -1,33 +1,21 @@
-import { router } from 'expo-router';
-
 import { useScanList } from '@/hooks/scanList';
-import { setSearch, useSearch } from '@/hooks/search';
+import { useSearch } from '@/hooks/search';
 import { endSelection, setTicked, useSelectedIds, useTicks } from '@/hooks/selection';
 import { commonText } from '@/i18n/common';
 import { scansText, selectionText } from '@/i18n/scans';
 import { ActionBar } from '@/ui/components/ActionBar';
-import { ActionButton, type Action } from '@/ui/components/ActionButton';
+import { ActionButton } from '@/ui/components/ActionButton';
 import { Page } from '@/ui/components/Page';
 import { PageMessage } from '@/ui/components/PageMessage';
 import { pageStyles } from '@/ui/components/PageScroll';
 import { ListOutcome } from '@/ui/search/ListOutcome';
 import { SearchHeader } from '@/ui/search/SearchHeader';
 
+import { exportAction, newScanAction } from './actions';
 import { ConnectionBanner } from './ConnectionBanner';
-import { exportAction } from './exportAction';
 import { ScanCards } from './ScanCards';
 import { SelectAll } from './SelectAll';
 import { SelectionBar } from './SelectionBar';
-
-const newScan: Action = {
-  label: scansText.newScan,
-  icon: 'camera-outline',
-  onPress() {
-    // An old search would hide the scan that is about to be made.
-    setSearch('');
-    router.navigate('/new');
-  },
-};
 
 export function ScansScreen() {
   const list = useScanList(useSearch());
@@ -54,14 +42,14 @@ export function ScansScreen() {
       tools={selecting ? <SelectAll search={list.answered} /> : tools}
     >
       <SearchHeader list={list} style={pageStyles.column} />
-      <ConnectionBanner />
+      <ConnectionBanner searching={!!list.answered} />
       <ListOutcome list={list} empty={<PageMessage icon="flask-outline" {...scansText.empty} />}>
         <ScanCards list={list} />
       </ListOutcome>
       {selecting ? (
         <SelectionBar ids={selectedIds} search={list.answered} />
       ) : (
-        <ActionBar aboveTabs actions={[newScan]} />
+        <ActionBar aboveTabs actions={[newScanAction]} />
       )}
     </Page>
   );

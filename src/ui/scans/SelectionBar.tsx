@@ -7,8 +7,8 @@ import { commonText } from '@/i18n/common';
 import { selectionText } from '@/i18n/scans';
 import { ActionBar } from '@/ui/components/ActionBar';
 
+import { exportAction } from './actions';
 import { DeleteSelectedDialog } from './DeleteSelectedDialog';
-import { exportAction } from './exportAction';
 
 function endSelectionOnBack() {
   if (Platform.OS !== 'android') return;
@@ -22,7 +22,7 @@ function endSelectionOnBack() {
 /** A selection outlasts a search, so that it can be gathered from several. */
 export function SelectionBar({ ids, search }: { ids: string[]; search: string }) {
   useFocusEffect(endSelectionOnBack);
-  const [doomed, setDoomed] = useState<string[] | null>(null);
+  const [toDelete, setToDelete] = useState<string[] | null>(null);
   const hidden = useHiddenCount(ids, search);
   const warning = hidden ? selectionText.hidden(hidden) : undefined;
   const disabled = ids.length === 0;
@@ -38,13 +38,17 @@ export function SelectionBar({ ids, search }: { ids: string[]; search: string })
             kind: 'secondary',
             icon: 'trash-can-outline',
             disabled,
-            onPress: () => setDoomed(ids),
+            onPress: () => setToDelete(ids),
           },
           { ...exportAction, icon: 'export-variant', disabled },
         ]}
       />
-      {doomed && (
-        <DeleteSelectedDialog ids={doomed} warning={warning} onDismiss={() => setDoomed(null)} />
+      {toDelete && (
+        <DeleteSelectedDialog
+          ids={toDelete}
+          warning={warning}
+          onDismiss={() => setToDelete(null)}
+        />
       )}
     </>
   );

@@ -29,7 +29,7 @@ export function ListOutcome({ list, empty, children }: Props) {
   }
   if (!list.scans) return <PageSpinner />;
   if (list.scans.length > 0) return children;
-  if (!list.answered.trim()) return empty;
+  if (!list.answered) return empty;
 
   const { title, body, action } = searchText.noMatch;
   return (

@@ -24,7 +24,7 @@ export function SearchBox() {
         maxLength={LONGEST_SEARCH}
         value={search}
         onChangeText={setSearch}
-        contentStyle={[styles.input, !!search && styles.besideClear]}
+        contentStyle={{ paddingLeft: TOUCH_SIZE - space.xs, paddingRight: search ? TOUCH_SIZE : 0 }}
       />
       <View style={styles.lens}>
         <Icon name="magnify" color={colors.onSurfaceVariant} size={22} />
@@ -40,8 +40,6 @@ export function SearchBox() {
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { paddingLeft: TOUCH_SIZE - space.xs, paddingRight: space.sm },
-  besideClear: { paddingRight: TOUCH_SIZE },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function SearchHeader({ list, style }: Props) {
-  const filtered = !!list.answered.trim() && !!list.scans?.length;
+  const filtered = !!list.answered && !!list.scans?.length;
   return (
     <View style={[style, styles.header]}>
       <SearchBox />

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { FlatList } from 'react-native';
+import { Keyboard, type FlatList } from 'react-native';
 
 import type { ListedScan } from '@/core/listedScan';
 import type { ScanList } from '@/hooks/scanList';
@@ -15,6 +15,7 @@ export function usePagedList({ scans, answered, loadMore }: ScanList) {
     onEndReached: loadMore,
     onEndReachedThreshold: 1,
     windowSize: 5,
+    onScrollBeginDrag: Keyboard.dismiss,
     keyboardShouldPersistTaps: 'handled',
   } as const;
 }

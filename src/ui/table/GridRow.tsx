@@ -24,6 +24,7 @@ export const GridRow = memo(function GridRow({ scan, dateFormat }: Props) {
   return (
     <Pressable
       role="row"
+      accessibilityHint={tableText.rowHint}
       onPress={() => router.navigate(`/scan/${scan.id}`)}
       style={({ pressed }) => [
         rowLayout,

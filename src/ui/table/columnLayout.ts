@@ -1,13 +1,13 @@
 import { SCAN_COLUMNS, type Column } from '@/core/columns';
 import { space } from '@/ui/theme';
 
-// At the normal text size. The mono face that codes are set in runs wider.
-const CHARACTER_WIDTH = { code: 9, other: 7.5 };
+// At the normal text size. Digits and the mono face run wider than prose and titles.
+const CHARACTER_WIDTHS = { text: 7.5, day: 7.5, number: 7.5, moment: 8.2, code: 9 };
 
 export const TABLE_COLUMNS = SCAN_COLUMNS.filter((column) => !column.exportOnly);
 
 function textWidth({ kind, width }: Column): number {
-  return width * CHARACTER_WIDTH[kind === 'code' ? kind : 'other'];
+  return width * CHARACTER_WIDTHS[kind];
 }
 
 export function tableWidth(fontScale: number): number {
@@ -22,7 +22,8 @@ export const rowLayout = { flexDirection: 'row', paddingHorizontal: space.xs } a
 /** On a wide screen, columns share the spare room in proportion. */
 export function cellLayout(column: Column) {
   return {
-    flex: textWidth(column),
+    flexBasis: 2 * space.md,
+    flexGrow: textWidth(column),
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: column.kind === 'number' ? 'flex-end' : 'flex-start',
