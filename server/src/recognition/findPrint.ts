@@ -1,23 +1,25 @@
 import { areaAround, wholeOf, type Area } from './geometry/area';
+import type { TextMap } from './geometry/blobs';
 import { cornersOf, coveredShare, type Ribbon } from './geometry/ribbon';
+import { traceRibbons } from './geometry/traceRibbons';
 import { cutOut, type Raster } from './pixels/raster';
 
-type Trace = (view: Raster, area: Area) => Promise<Ribbon[]>;
+export type Detect = (view: Raster) => Promise<TextMap>;
 
 const OVERVIEW_PIXELS = 700_000;
 const CLOSE_UP_PIXELS = 120_000;
 const MAX_ZOOM = 2;
-/** A ribbon is shown this high in its close-up, with its own height of margin around it. */
+/** A ribbon is shown this high in its close-up. */
 const CLOSE_UP_HEIGHT = 64;
 /** The detector takes sides that are multiples of this. */
 const CELL = 32;
 
-export function createPrintFinder(photo: Raster, trace: Trace) {
+export function createPrintFinder(photo: Raster, detect: Detect) {
   async function look(area: Area, pixels: number, wantedZoom = MAX_ZOOM) {
     const zoom = Math.min(MAX_ZOOM, wantedZoom, Math.sqrt(pixels / (area.width * area.height)));
     const fit = (side: number) => Math.max(1, Math.round((side * zoom) / CELL)) * CELL;
     const size = { width: fit(area.width), height: fit(area.height) };
-    return trace(await cutOut(photo, area, size), area);
+    return traceRibbons(await detect(await cutOut(photo, area, size)), area);
   }
 
   return {

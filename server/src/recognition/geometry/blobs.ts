@@ -10,29 +10,30 @@ const MIN_PIXELS = 12;
 /** The connected patches above a threshold, as pixel indexes; only those `within` one, if given. */
 export function findBlobs({ width, chances }: TextMap, threshold: number, within?: number[]) {
   const seen = new Uint8Array(chances.length);
-  const isNew = (index: number) => seen[index] === 0 && chances[index]! > threshold;
-  const blobs: number[][] = [];
 
-  function grow(seed: number) {
+  function join(blob: number[], index: number) {
+    if (chances[index]! <= threshold || seen[index]) return;
+    seen[index] = 1;
+    blob.push(index);
+  }
+
+  function grow(seed: number): number[] {
     const blob: number[] = [];
-    const visit = (index: number) => {
-      if (!isNew(index)) return;
-      seen[index] = 1;
-      blob.push(index);
-    };
-    visit(seed);
+    join(blob, seed);
     for (const index of blob) {
-      if (index % width > 0) visit(index - 1);
-      if (index % width < width - 1) visit(index + 1);
-      if (index >= width) visit(index - width);
-      if (index + width < chances.length) visit(index + width);
+      if (index % width > 0) join(blob, index - 1);
+      if (index % width < width - 1) join(blob, index + 1);
+      if (index >= width) join(blob, index - width);
+      if (index + width < chances.length) join(blob, index + width);
     }
-    if (blob.length >= MIN_PIXELS) blobs.push(blob);
+    return blob;
   }
 
-  for (let at = 0; at < (within ?? chances).length; at++) {
-    const seed = within?.[at] ?? at;
-    if (isNew(seed)) grow(seed);
+  const blobs: number[][] = [];
+  const count = (within ?? chances).length;
+  for (let at = 0; at < count; at++) {
+    const seed = within ? within[at]! : at;
+    if (chances[seed]! > threshold && !seen[seed]) blobs.push(grow(seed));
   }
-  return blobs;
+  return blobs.filter((blob) => blob.length >= MIN_PIXELS);
 }

@@ -1,31 +1,44 @@
 import { fromBinary, toBinary } from '@bufbuild/protobuf';
 import { readFile } from 'node:fs/promises';
 import { ModelProtoSchema, type GraphProto } from 'onnx-buf';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
+
+import type { Size } from '../geometry/area';
+import { startPool } from '../workers/pool';
 
 /** An image as blue, green and red planes. */
-export interface ModelInput {
-  width: number;
-  height: number;
+export interface ModelInput extends Size {
   planes: Float32Array;
 }
 
-/** Loads a model, edited in memory, and returns the function that runs it. */
-export async function loadModel(
-  path: string,
-  edit: (graph: GraphProto) => void,
-  options: InferenceSession.SessionOptions,
-) {
+interface ModelOptions {
+  edit: (graph: GraphProto) => void;
+  workers: number;
+  coresEach: number;
+  warmUp: Size;
+}
+
+export const blankInput = ({ width, height }: Size): ModelInput => ({
+  width,
+  height,
+  planes: new Float32Array(3 * width * height),
+});
+
+/** Resolves once workers have loaded the model, edited in memory, and run it once. */
+export async function startModel<Outputs>(path: string, options: ModelOptions) {
+  const { edit, workers, coresEach, warmUp } = options;
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  // Unless the main thread holds it too, the addon unloads with its last worker, and for good.
+  await import('onnxruntime-node');
+
   const model = fromBinary(ModelProtoSchema, await readFile(path));
   edit(model.graph!);
-  const session = await InferenceSession.create(toBinary(ModelProtoSchema, model), {
-    logSeverityLevel: 3,
-    // A memory plan is kept for each input size, and hardly two of ours are alike.
-    enableMemPattern: false,
-    ...options,
+  const bytes = toBinary(ModelProtoSchema, model);
+  const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
+  shared.set(bytes);
+  const pool = startPool<ModelInput, Outputs>('modelWorker.js', workers, {
+    model: shared,
+    cores: coresEach,
   });
-  return async ({ width, height, planes }: ModelInput) => {
-    const outputs = await session.run({ x: new Tensor(planes, [1, 3, height, width]) });
-    return session.outputNames.map((name) => outputs[name]!.data);
-  };
+  await Promise.all(Array.from({ length: workers }, () => pool.run(() => blankInput(warmUp))));
+  return pool;
 }

@@ -13,7 +13,7 @@ export interface Take {
   down?: number;
 }
 
-const STRIP_ROWS = 48;
+export const STRIP_ROWS = 48;
 const FRAME_COLUMNS = 8;
 const MIN_FRAMES = 4;
 const MAX_FRAMES = 250;

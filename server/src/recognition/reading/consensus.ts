@@ -1,4 +1,4 @@
-import { bestBy, sum } from '../../transcript/statistics';
+import { sum } from '../../transcript/statistics';
 import type { Glyph } from '../types';
 import { inkOf, surenessOf } from './glyphs';
 
@@ -7,12 +7,13 @@ type Column = (Glyph | undefined)[];
 
 /** Takes drop characters far more often than they invent them, so silence is a weak vote. */
 const SILENCE_VOTE = 0.45;
-const SILENCE = '';
+
+const placeOf = (column: Column) => column.find((glyph) => glyph)!.at;
 
 /** Adds a take to the columns of `count` earlier ones, pairing glyphs by character and place. */
 function align(columns: Column[], count: number, take: Glyph[], height: number): Column[] {
   function likeness(column: Column, { char, at }: Glyph) {
-    const [x, y] = column.find((glyph) => glyph)!.at;
+    const [x, y] = placeOf(column);
     const isSame = column.some((glyph) => glyph?.char === char);
     return (isSame ? 1 : 0.35) - Math.hypot(at[0] - x, at[1] - y) / height;
   }
@@ -34,22 +35,22 @@ function align(columns: Column[], count: number, take: Glyph[], height: number):
   return aligned;
 }
 
-function elect(column: Column, shares: number[]): Glyph | undefined {
+/** A column's likeliest character, and whether it beats the takes that saw none. */
+function elect(column: Column, shares: number[]) {
   const votes = new Map<string, number>();
-  column.forEach((glyph, take) => {
-    for (const guess of glyph
-      ? [glyph, glyph.runnerUp]
-      : [{ char: SILENCE, confidence: SILENCE_VOTE }]) {
-      if (guess)
-        votes.set(guess.char, (votes.get(guess.char) ?? 0) + guess.confidence * shares[take]!);
+  let silence = 0;
+  shares.forEach((share, take) => {
+    const glyph = column[take];
+    if (!glyph) silence += SILENCE_VOTE * share;
+    for (const guess of [glyph, glyph?.runnerUp]) {
+      if (guess) votes.set(guess.char, (votes.get(guess.char) ?? 0) + guess.confidence * share);
     }
   });
   const [winner, runnerUp] = [...votes]
-    .filter(([char]) => char !== SILENCE)
     .map(([char, confidence]) => ({ char, confidence }))
     .sort((a, b) => b.confidence - a.confidence);
-  if (!winner || winner.confidence < (votes.get(SILENCE) ?? 0)) return undefined;
-  return { ...winner, runnerUp, at: column.find((glyph) => glyph)!.at };
+  const glyph = { ...winner!, runnerUp, at: placeOf(column) };
+  return { column, glyph, isKept: glyph.confidence >= silence };
 }
 
 /**
@@ -64,14 +65,19 @@ export function consensus(takes: Glyph[][], height: number): Glyph[] {
     [],
   );
   const glyphs: Glyph[] = [];
-  for (const column of columns) {
-    const winner = elect(column, shares);
-    if (!winner) continue;
+  const elected = columns.map((column) => elect(column, shares));
+  for (const [place, { column, glyph, isKept }] of elected.entries()) {
+    if (!isKept) continue;
+    // A character that was voted out may be real, so the ones beside it carry the doubt.
+    for (const beside of [elected[place - 1], elected[place + 1]]) {
+      if (beside && !beside.isKept && /\w/.test(beside.glyph.char))
+        glyph.confidence *= 1 - beside.glyph.confidence;
+    }
     const before = takes.flatMap((take, index) => take[take.indexOf(column[index]!) - 1] ?? []);
     const spaces = before.filter(({ char }) => char === ' ');
     if (spaces[0] && glyphs.length > 0 && 2 * spaces.length >= before.length)
       glyphs.push(spaces[0]);
-    glyphs.push(winner);
+    glyphs.push(glyph);
   }
   return glyphs;
 }

@@ -1,28 +1,33 @@
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-import type { StopFlag } from './stopFlag';
-import type { Trade, Work } from './worker';
-
 /** Garbage is mostly pixel arrays outside the heap; a small nursery has them collected soon. */
-const NURSERY_MB = 4;
+const NURSERY_MB = 1;
+/** One job at work and one ready for each worker. */
+const JOBS_PER_WORKER = 2;
 
-/** Jobs are stopped by a flag, since piscina's own abort would end the worker and its model. */
-export async function startPool<T extends Trade>(trade: T, { workers = 1, coresEach = 1 } = {}) {
-  const pool = new Piscina({
-    filename: new URL('./entry.cjs', import.meta.url).href,
-    name: 'work',
-    workerData: { trade, cores: coresEach },
+export function startPool<Job, Result>(file: string, workers: number, workerData: unknown) {
+  const pool = new Piscina<Job, Result>({
+    filename: new URL(file, import.meta.url).href,
+    workerData,
+    execArgv: [],
     minThreads: workers,
     maxThreads: workers,
     resourceLimits: { maxYoungGenerationSizeMb: NURSERY_MB },
   });
-  // An empty job is answered once its worker has loaded.
-  await Promise.all(Array.from({ length: workers }, () => pool.run(undefined)));
   // A worker that fails between jobs harms no request, and piscina replaces it.
   pool.on('error', () => {});
+  const inTurn = pLimit(JOBS_PER_WORKER * workers);
   return {
-    run: (job: Parameters<Work<T>>[0], stop: StopFlag): Promise<Awaited<ReturnType<Work<T>>>> =>
-      pool.run({ job, stop }),
+    /**
+     * Jobs wait here unprepared, so that a queue holds no pixels and an abort just skips them.
+     * Piscina's own abort would end a busy worker, and its model with it.
+     */
+    run: (prepare: () => Job | Promise<Job>, signal?: AbortSignal): Promise<Result> =>
+      inTurn(async () => {
+        signal?.throwIfAborted();
+        return pool.run(await prepare());
+      }),
     close: () => pool.close(),
   };
 }

@@ -6,6 +6,9 @@ import { surenessOf, textOf, weightOf, type Read, type Reading } from './glyphs'
 import { createOrienter } from './orientation';
 import { retakeIfDoubtful } from './retakes';
 
+/** More than any label has: these bound the work on a photo of a newspaper, or of gravel. */
+const MAX_LINES = 250;
+const MAX_CLOSE_UPS = 30;
 const LEGIBLE = 0.5;
 /** A ribbon that reads worse than this, and has the pixels for two lines, may hold two. */
 const GARBLED = 0.82;
@@ -25,16 +28,17 @@ const deservesCloseUp = ({ ribbon, glyphs }: Reading) =>
   ribbon.height >= MIN_HEIGHT_OF_TWO_LINES &&
   slendernessOf(ribbon) >= MIN_SLENDERNESS;
 
-/** A photo's lines of print, in no particular order. */
-export async function readLines(finder: PrintFinder, read: Read): Promise<TextLine[]> {
-  const ribbons = await finder.findAll();
+/** Finds the print and the direction in which it reads. `readLines` then reads it, in no order. */
+export async function surveyPrint(finder: PrintFinder, read: Read) {
+  const tallestFirst = (await finder.findAll()).sort((a, b) => b.height - a.height);
+  const ribbons = tallestFirst.slice(0, MAX_LINES);
   const orienter = createOrienter(read);
   const direction = await orienter.findDirection(ribbons);
   const readUpright = (ribbon: Ribbon) => orienter.readUpright(ribbon, direction);
 
   async function untangle(ribbon: Ribbon): Promise<Reading[]> {
     const whole = await readUpright(ribbon);
-    if (!deservesCloseUp(whole)) return [whole];
+    if (!deservesCloseUp(whole) || tallestFirst.indexOf(ribbon) >= MAX_CLOSE_UPS) return [whole];
     const others = ribbons.filter((other) => other !== ribbon);
     const found = await finder.findWithin(ribbon);
     const unread = found.filter((part) => coveredShare(part, others) < 0.5);
@@ -48,11 +52,15 @@ export async function readLines(finder: PrintFinder, read: Read): Promise<TextLi
     return Promise.all(parts.map((part) => retakeIfDoubtful(part, read, direction)));
   }
 
-  // Long lines go first, so that no worker starts one as the others finish.
-  ribbons.sort((a, b) => slendernessOf(b) - slendernessOf(a));
-  const readings = await Promise.all(ribbons.map(readFully));
-  return readings
-    .flat()
-    .filter(({ glyphs }) => surenessOf(glyphs) >= LEGIBLE)
-    .map(toLine);
+  async function readLines(): Promise<TextLine[]> {
+    // Long lines go first, so that no worker starts one as the others finish.
+    ribbons.sort((a, b) => slendernessOf(b) - slendernessOf(a));
+    const readings = await Promise.all(ribbons.map(readFully));
+    return readings
+      .flat()
+      .filter(({ glyphs }) => surenessOf(glyphs) >= LEGIBLE)
+      .map(toLine);
+  }
+
+  return { direction, readLines };
 }
