@@ -34,7 +34,7 @@ export const reviewText = {
   blocks: { offline: 'Will extract when online', noRelay: 'This build cannot read labels' },
   typeInstead: 'You can also type the record.',
   unchanged: 'The record is unchanged.',
-  newReading: { title: 'Read again', body: 'The new reading takes effect when you save.' },
+  newReading: 'The new reading takes effect when you save',
   sameLot: {
     title: 'Same catalog and lot as another record',
     body: (when: string) => `Scanned ${when}. A second bottle is fine.`,

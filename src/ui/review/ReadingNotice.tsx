@@ -51,5 +51,5 @@ export function ReadingNotice({ record, shownReadingId }: Props) {
     );
   }
   if (shownReadingId === record.review.readingId) return null;
-  return <Notice tone="accent" icon="line-scan" {...reviewText.newReading} />;
+  return <Notice tone="accent" icon="line-scan" title={reviewText.newReading} />;
 }

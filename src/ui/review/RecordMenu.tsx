@@ -43,46 +43,52 @@ export function RecordMenu({ record, onDeleted }: { record: ScanRecord; onDelete
 
   const isUnread = awaitsExtraction(record.status);
   const canBeRead = block !== 'noRelay' && photoShortfall(record.mode, record.images.length) === 0;
+  const opener = (
+    <IconAction
+      icon="dots-vertical"
+      label={reviewText.menu.open}
+      onPress={() => setShown('menu')}
+    />
+  );
 
   return (
     <>
-      <Menu
-        visible={shown === 'menu'}
-        onDismiss={hide}
-        mode="flat"
-        anchorPosition="bottom"
-        anchor={
-          <IconAction
-            icon="dots-vertical"
-            label={reviewText.menu.open}
-            onPress={() => setShown('menu')}
-          />
-        }
-        contentStyle={[styles.menu, { borderColor: colors.outline }]}
-      >
-        <View role="menu">
-          {isUnread && (
+      {/* Mounted only while open: a hidden Menu starts by closing, and swallows an early tap. */}
+      {shown !== 'menu' ? (
+        opener
+      ) : (
+        <Menu
+          visible
+          onDismiss={hide}
+          mode="flat"
+          anchorPosition="bottom"
+          anchor={opener}
+          contentStyle={[styles.menu, { borderColor: colors.outline }]}
+        >
+          <View role="menu">
+            {isUnread && (
+              <Menu.Item
+                leadingIcon="image-edit-outline"
+                title={reviewText.menu.changePhotos}
+                onPress={afterHiding(() => changePhotos(record.id))}
+              />
+            )}
+            {!isUnread && canBeRead && (
+              <Menu.Item
+                leadingIcon="line-scan"
+                title={block ? reviewText.menu.reExtractOffline : reviewText.menu.reExtract}
+                disabled={block !== null || extraction.running}
+                onPress={afterHiding(extraction.start)}
+              />
+            )}
             <Menu.Item
-              leadingIcon="image-edit-outline"
-              title={reviewText.menu.changePhotos}
-              onPress={afterHiding(() => changePhotos(record.id))}
+              leadingIcon="trash-can-outline"
+              title={commonText.delete}
+              onPress={() => setShown('deletion')}
             />
-          )}
-          {!isUnread && canBeRead && (
-            <Menu.Item
-              leadingIcon="line-scan"
-              title={block ? reviewText.menu.reExtractOffline : reviewText.menu.reExtract}
-              disabled={block !== null || extraction.running}
-              onPress={afterHiding(extraction.start)}
-            />
-          )}
-          <Menu.Item
-            leadingIcon="trash-can-outline"
-            title={commonText.delete}
-            onPress={() => setShown('deletion')}
-          />
-        </View>
-      </Menu>
+          </View>
+        </Menu>
+      )}
       {shown === 'deletion' && (
         <AppDialog
           title={reviewText.deletion.title}

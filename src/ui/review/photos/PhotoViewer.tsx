@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function PhotoViewer({ images, reply, target, onClose }: Props) {
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const [index, setIndex] = useState(target.index);
   const [stage, measure] = useMeasuredSize();
   const image = images[index];
@@ -42,11 +42,12 @@ export function PhotoViewer({ images, reply, target, onClose }: Props) {
       onRequestClose={onClose}
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.viewer}>
         <StatusBar style="light" />
-        <View style={[styles.bar, { paddingTop: top + space.xs }]}>
+        <View style={[styles.bar, { marginTop: top, marginLeft: left, marginRight: right }]}>
           <IconAction onPhoto icon="close" label={commonText.close} onPress={onClose} />
           <Text variant="titleMedium" style={styles.title}>
             {title}
