@@ -24,4 +24,5 @@ export const NUMBERS_IN_CONTEXT = [
   /[<>≤≥=±] ?[\d.,]+/g, // a limit or a molar mass
   /(?<=[a-z],? )[A-Z]{2},? ?\d{5}(?:-\d{4})?\b|\b(?:[A-Z]{1,2}-)?\d{4,5} [A-Z][a-z]{3,},/g, // a postcode
   /\b(?:9001|13485|14001|17025)\b(?: ?: ?\d{4})?/g, // an ISO standard
+  /(?:[HP][2-5]\d\d[-+, ]{1,3}){2,}[\w+ -]*/g, // a run of hazard statements
 ];
