@@ -8,14 +8,9 @@ import { startRelay } from '../server/src/relay';
 import { runExpo } from './expoCli';
 import { freePort } from './freePort';
 
-function welcome(address: string, openRelay?: string) {
-  const lines = [
-    `Lotmark is running. Open ${address}`,
-    'The first visit builds the app, which can take a minute. Labels to try are in dev/samples.',
-    openRelay && `Phones on this network reach the relay at ${openRelay}, without TLS.`,
-  ];
-  return lines.filter(Boolean).join('\n');
-}
+const welcome = (app: string, relay: string) => `Lotmark is running. Open ${app}
+The first visit builds the app, which can take a minute. Labels to try are in dev/samples.
+Photos go to the development relay at ${relay}, without TLS.`;
 
 async function main() {
   const { values: options } = parseArgs({
@@ -32,7 +27,7 @@ async function main() {
   const config = loadConfig({
     ...Object.fromEntries(provider),
     HOST: options.lan,
-    PORT: '0',
+    PORT: String(await freePort(port + 1)),
     RELAY_TOKEN: randomUUID(),
   });
   console.log('Starting the label reader…');
@@ -53,7 +48,7 @@ async function main() {
   );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
   createInterface(expo.stdout).on('line', (line) => {
-    console.log(line.includes('Waiting on') ? welcome(address, options.lan && relay.url) : line);
+    console.log(line.includes('Waiting on') ? welcome(address, relay.url) : line);
   });
 
   await once(expo, 'exit');
