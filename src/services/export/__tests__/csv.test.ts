@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { csvRows, libraryOf, SAVED_AT } from './exportFixture';
+import { libraryOf, SAVED_AT } from './exportFixture';
+import { csvRows } from './readBack';
 
 const SPREADSHEET = { format: 'csv', csvDestination: 'spreadsheet' };
 const LIMS = { format: 'csv', csvDestination: 'lims' };

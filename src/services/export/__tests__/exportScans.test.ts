@@ -5,7 +5,8 @@ import {
   listExportFiles,
 } from '@/repositories/exportJobs';
 
-import { csvRows, libraryOf } from './exportFixture';
+import { libraryOf } from './exportFixture';
+import { csvRows } from './readBack';
 
 const LIMS = { format: 'csv', csvDestination: 'lims' };
 const lots = (count) => Array.from({ length: count }, (_, index) => ({ lotNumber: `L${index}` }));

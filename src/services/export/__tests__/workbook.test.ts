@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { libraryOf, openWorkbook, sheetRows, valuesOf } from './exportFixture';
+import { libraryOf } from './exportFixture';
+import { openWorkbook, sheetRows, valuesOf } from './readBack';
 
 async function workbookOf(records, options = {}) {
   const { exportAs } = await libraryOf(records);
