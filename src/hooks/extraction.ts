@@ -16,6 +16,7 @@ import {
 } from '@/services/extraction/extractScan';
 import { extractWaiting, type BatchProgress } from '@/services/extraction/extractWaiting';
 
+import { DOUBLE_TAP_MS } from './doubleTap';
 import { isOnline, useOnline } from './network';
 import { SCANS_KEY, useServices } from './services';
 
@@ -79,6 +80,7 @@ export function useExtractAll() {
   const send = useExtractionCommands();
   const [progress, setProgress] = useState<BatchProgress | null>(null);
   const stopped = useRef(false);
+  const startedAt = useRef(0);
 
   const { data: waiting = 0 } = useQuery({
     queryKey: [SCANS_KEY, 'waiting'],
@@ -104,9 +106,12 @@ export function useExtractAll() {
     progress,
     start() {
       stopped.current = false;
+      startedAt.current = Date.now();
       batch.mutate();
     },
     stop() {
+      // Stop takes the place of the button that started the batch.
+      if (Date.now() - startedAt.current < DOUBLE_TAP_MS) return;
       stopped.current = true;
       if (progress) void send(progress.scanId, 'cancel');
     },

@@ -23,9 +23,14 @@ function measure(uri: string): Promise<Size | null> {
   });
 }
 
-async function saveWithin(context: ImageManipulatorContext, from: Size, longEdge: number) {
+async function saveWithin(
+  context: ImageManipulatorContext,
+  from: Size,
+  longEdge: number,
+): Promise<ImageResult | null> {
   const steps = shrinkSteps(from, longEdge);
-  for (const step of steps) context.resize(step);
+  for (const { width, height } of steps)
+    context.resize(from.width >= from.height ? { width } : { height });
   // JPEG has no transparency, and dark print would be lost on black. Not every platform has this.
   const { width, height } = steps.at(-1) ?? from;
   context.extent?.({ width, height, backgroundColor: 'white' });
@@ -33,6 +38,9 @@ async function saveWithin(context: ImageManipulatorContext, from: Size, longEdge
   const image = await context.renderAsync().catch(() => null);
   if (!image) return null;
   try {
+    // Android's decoder turns some files that its header reader does not.
+    if (Math.max(image.width, image.height) > longEdge)
+      return await saveWithin(context, image, longEdge);
     return await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY });
   } finally {
     image.release();

@@ -17,6 +17,8 @@ import { Viewfinder } from './Viewfinder';
 
 // About twice as close. iOS reads `zoom` as a power of the lens's limit, Android as a share of it.
 const CLOSE_UP = Platform.select({ ios: 0.16, default: 0.3 });
+// A camera's first frames are black, or dark until it has metered the light.
+const FIRST_FRAMES_MS = 500;
 
 export function CameraSheet({ scan }: { scan: NewScan }) {
   const insets = useSafeAreaInsets();
@@ -80,7 +82,7 @@ export function CameraSheet({ scan }: { scan: NewScan }) {
                 enableTorch={torch}
                 zoom={zoomed ? CLOSE_UP : 0}
                 responsiveOrientationWhenOrientationLocked
-                onCameraReady={() => setReady(true)}
+                onCameraReady={() => setTimeout(() => setReady(true), FIRST_FRAMES_MS)}
                 onMountError={() => scan.closeCamera('noCamera')}
                 style={StyleSheet.absoluteFill}
               />
