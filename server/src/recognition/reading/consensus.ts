@@ -1,4 +1,4 @@
-import { sum } from '../../transcript/statistics';
+import { partition, sum } from '../../transcript/statistics';
 import type { Glyph } from '../types';
 import { inkOf, surenessOf } from './glyphs';
 
@@ -46,11 +46,14 @@ function elect(column: Column, shares: number[]) {
       if (guess) votes.set(guess.char, (votes.get(guess.char) ?? 0) + guess.confidence * share);
     }
   });
-  const [winner, runnerUp] = [...votes]
+  const ranked = [...votes]
     .map(([char, confidence]) => ({ char, confidence }))
     .sort((a, b) => b.confidence - a.confidence);
+  // Takes often lose a µ and seldom invent one, so one sighting carries it.
+  const sawMicro = column.some((glyph) => glyph?.char === 'µ');
+  const [winner, runnerUp] = partition(ranked, ({ char }) => sawMicro && char === 'µ').flat();
   const glyph = { ...winner!, runnerUp, at: placeOf(column) };
-  return { column, glyph, isKept: glyph.confidence >= silence };
+  return { column, glyph, isKept: sawMicro || glyph.confidence >= silence };
 }
 
 /**

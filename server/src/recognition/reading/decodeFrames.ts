@@ -15,6 +15,8 @@ export const BLANK = '';
 const SPACE_THRESHOLD = 0.03;
 /** It also drops thin letters, so one that is no echo of a neighbour need not beat the blank. */
 const BLANK_DISCOUNT = 0.3;
+const OFTEN_DROPPED = /[A-Za-z\d°-]/;
+const MICRO_THRESHOLD = 0.05;
 const CHINESE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/u;
 const MIN_CHINESE_GLYPHS = 2;
 const MIN_CHINESE_CONFIDENCE = 0.8;
@@ -25,12 +27,15 @@ const SPELLINGS: Record<string, string> = {
   '²': '²',
   '´': "'",
   '、': ',',
+  '。': '.',
   '∶': ':',
   '【': '[',
   '】': ']',
   Ο: 'O',
   ɡ: 'g',
 };
+
+const isDigit = (guess?: Guess) => /\d/.test(guess?.char ?? '');
 
 const chanceOf = (frame: Frame, char: string) =>
   frame.find((guess) => guess.char === char)?.confidence ?? 0;
@@ -47,19 +52,32 @@ function printableGuesses(frame: Frame): Guess[] {
   return guesses.sort((a, b) => b.confidence - a.confidence);
 }
 
+/** The model has seldom seen µ, and a size that loses it is wrong by a million. */
+function favourMicro(guesses: Guess[], last?: Guess): Guess[] {
+  const micro = guesses.find(
+    ({ char, confidence }) => char === 'µ' && confidence > MICRO_THRESHOLD,
+  );
+  if (!micro || !isDigit(last)) return guesses;
+  return [micro, ...guesses.filter((guess) => guess !== micro)];
+}
+
+/** The confidence that a guess needs to count as a character of its own. */
+function hurdleFor({ char }: Guess, frame: Frame, last?: StripGlyph, next?: Frame): number {
+  const mayBeEcho = char === last?.char || char === last?.runnerUp?.char || next?.[0]?.char.trim();
+  if (char === 'µ' && isDigit(last)) return MICRO_THRESHOLD;
+  const discount = !mayBeEcho && OFTEN_DROPPED.test(char) ? BLANK_DISCOUNT : 1;
+  return Math.max(discount * chanceOf(frame, BLANK), chanceOf(frame, ' '));
+}
+
 function collapse(frames: Frame[]): StripGlyph[] {
   const glyphs: StripGlyph[] = [];
   let open: StripGlyph | undefined;
   let spaceChance = 0;
   frames.forEach((frame, index) => {
-    const [best, runnerUp] = printableGuesses(frame);
-    const along = (index + 0.5) / frames.length;
     const last = glyphs.at(-1);
-    const next = frames[index + 1]?.[0]?.char.trim();
-    const standsAlone = !next && best?.char !== last?.char && best?.char !== last?.runnerUp?.char;
-    const blankChance =
-      chanceOf(frame, BLANK) * (standsAlone && /\w/.test(best?.char ?? '') ? BLANK_DISCOUNT : 1);
-    if (!best || best.confidence < Math.max(blankChance, chanceOf(frame, ' '))) {
+    const [best, runnerUp] = favourMicro(printableGuesses(frame), last);
+    const along = (index + 0.5) / frames.length;
+    if (!best || best.confidence < hurdleFor(best, frame, last, frames[index + 1])) {
       spaceChance = Math.max(spaceChance, chanceOf(frame, ' '));
       open = undefined;
     } else if (open?.char === best.char) {

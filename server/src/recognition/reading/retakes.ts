@@ -9,16 +9,18 @@ export const FIRST_TAKE: Take = { padding: 1.12, stretch: 1.1 };
 /** `pitch` is the width given to each character, in strip heights. */
 const SECOND_TAKE = { padding: 1.3, pitch: 0.48 };
 const THIRD_TAKE = { padding: 1, pitch: 0.55 };
-/** Longer lines are prose, where a wrong letter misleads nobody. */
-const MAX_GLYPHS = 36;
+/** A line with more small letters is prose or an address, where a slip misleads nobody. */
+const MAX_SMALL_LETTERS = 12;
+const MAX_GLYPHS = 40;
 const HOPELESS = 0.55;
 const SURE_IN_WORDS = 0.6;
 const SURE_IN_CODES = 0.95;
-const CODE = /[\w.-]*\d[\w.-]*\d[\w.-]*/g;
+/** A word with three digits or more, or a number with its unit. */
+const CODE = /(?:[A-Za-z.-]*\d){3}[\w.-]*|\d ?\p{L}?[glL]\b/gu;
 /** Characters that stand closer than this, in ribbon heights, are lost without a trace. */
 const CROWDED_PITCH = 0.3;
-/** Below this many pixels, another take of words shows the model nothing new. */
-const MIN_HEIGHT_FOR_WORDS = 28;
+/** In pixels. Of words, only the large ones of a name or a brand are worth another take. */
+const MIN_HEIGHT_FOR_WORDS = 40;
 /** A line that slopes less against its label is taken to be turning around a bottle. */
 const MAX_LEAN = Math.PI / 5;
 
@@ -27,7 +29,9 @@ const pitchOf = ({ ribbon, glyphs }: Reading) => slendernessOf(ribbon) / (glyphs
 function isDoubtful(reading: Reading): boolean {
   const { ribbon, glyphs } = reading;
   if (glyphs.length > MAX_GLYPHS || surenessOf(glyphs) < HOPELESS) return false;
-  const inCodes = [...textOf(glyphs).matchAll(CODE)].flatMap(({ index, 0: code }) =>
+  const text = textOf(glyphs);
+  if (text.replace(/[^a-z]/g, '').length > MAX_SMALL_LETTERS) return false;
+  const inCodes = [...text.matchAll(CODE)].flatMap(({ index, 0: code }) =>
     confidencesOf(glyphs.slice(index, index + code.length)),
   );
   if (inCodes.length > 0 && pitchOf(reading) < CROWDED_PITCH) return true;

@@ -5,23 +5,22 @@ import type { TextLine } from '../types';
 import { surenessOf, textOf, weightOf, type Read, type Reading } from './glyphs';
 import { createOrienter } from './orientation';
 import { retakeIfDoubtful } from './retakes';
+import { restoreTrademarks } from './trademarks';
 
 /** More than any label has: these bound the work on a photo of a newspaper, or of gravel. */
 const MAX_LINES = 250;
 const MAX_CLOSE_UPS = 30;
 const LEGIBLE = 0.5;
 /** A ribbon that reads worse than this, and has the pixels for two lines, may hold two. */
-const GARBLED = 0.82;
+const GARBLED = 0.65;
 const MIN_HEIGHT_OF_TWO_LINES = 26;
 const MIN_SLENDERNESS = 1.5;
 const MIN_GAIN_FROM_CLOSE_UP = 1.2;
 
-const toLine = ({ ribbon, glyphs }: Reading): TextLine => ({
-  text: textOf(glyphs),
-  glyphs,
-  corners: cornersOf(ribbon),
-  height: ribbon.height,
-});
+function toLine({ ribbon, ...reading }: Reading): TextLine {
+  const glyphs = restoreTrademarks(reading.glyphs);
+  return { text: textOf(glyphs), glyphs, corners: cornersOf(ribbon), height: ribbon.height };
+}
 
 const deservesCloseUp = ({ ribbon, glyphs }: Reading) =>
   surenessOf(glyphs) < GARBLED &&
@@ -58,7 +57,9 @@ export async function surveyPrint(finder: PrintFinder, read: Read) {
     const readings = await Promise.all(ribbons.map(readFully));
     return readings
       .flat()
-      .filter(({ glyphs }) => surenessOf(glyphs) >= LEGIBLE)
+      .filter(
+        ({ glyphs }) => surenessOf(glyphs) >= LEGIBLE && /[\p{L}\p{N}%]/u.test(textOf(glyphs)),
+      )
       .map(toLine);
   }
 

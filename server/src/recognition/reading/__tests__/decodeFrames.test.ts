@@ -36,6 +36,13 @@ test("a faint thin letter is kept, but not a neighbour's echo", () => {
   assert.equal(text('A', '_', { _: 0.7, A: 0.3 }, '_', 'u'), 'Au');
 });
 
+test('after a number, a slight chance of µ is a µ, in doubt', () => {
+  assert.equal(text('5', { _: 0.9, μ: 0.1 }, 'g'), '5µg');
+  assert.equal(text('a', { p: 0.9, μ: 0.1 }, 't'), 'apt');
+  const [, micro] = decode('5', { p: 0.8, μ: 0.2 }, 'g');
+  assert.deepEqual([micro.char, micro.confidence, micro.runnerUp.char], ['µ', 0.2, 'p']);
+});
+
 test('signs come out as labels print them', () => {
   assert.equal(text(...'4℃'), '4°C');
   assert.equal(text(...'4°℃'), '4°C');

@@ -59,6 +59,10 @@ test('a character that only one take saw is left out, and its neighbour is doubt
   assert.ok(Math.min(...glyphs.map(({ confidence }) => confidence)) < 0.85);
 });
 
+test('a µ that one take saw is not voted away', async () => {
+  assert.equal((await settle(take('500µg'), take('500_g'), take('500pg'))).text, '500µg');
+});
+
 test('takes that read nothing do not erase the line', async () => {
   assert.equal((await settle(take('4711'), [], [])).text, '4711');
 });
