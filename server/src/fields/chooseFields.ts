@@ -7,7 +7,7 @@ import { CONVINCING, PLAUSIBLE, type Candidate, type Field } from './candidate';
 import { codeCandidates } from './codes/codeCandidates';
 import { expiryCandidates } from './expiryCandidates';
 import type { Label } from './label/label';
-import { makerCandidates } from './maker/makerCandidates';
+import { logoLines, makerCandidates } from './maker/makerCandidates';
 import type { Mention } from './maker/mentions';
 import { nameCandidates } from './name/nameCandidates';
 import { settle } from './settle';
@@ -38,13 +38,13 @@ export function chooseFields(label: Label, mentions: Mention[]): ChosenFields {
     expiryCandidates(label, claims),
   ]);
   const catalogNumber = decide('catalogNumber', catalog);
-  const [size] = assign([sizeCandidates(label, catalogNumber)]);
+  const [size] = assign([sizeCandidates(label, catalogNumber, lot?.chosen)]);
 
   const taken = [catalog, lot, expiry].flatMap((choice) =>
     choice?.chosen && choice.chosen.score >= CONVINCING ? choice.chosen.excerpts : [],
   );
   const [name, maker] = assign([
-    nameCandidates(label, [...taken, ...mentionsScoring(CONVINCING)]),
+    nameCandidates(label, [...taken, ...mentionsScoring(CONVINCING), ...logoLines(label, makers)]),
     makers,
   ]);
 

@@ -43,6 +43,7 @@ export const CAPTIONS = {
       Minimum shelf life, Guaranteed until, Valid until, Valid till, Valid up to, Valid thru
       Use until, Good until, Stable until, Do not use after, Verw. bis, Verwendbar bis, MHD
       Haltbar bis, Mindestens haltbar bis, Haltbarkeit, Verfall, Verfalldatum, Verfallsdatum
+      Validité, Date de validité, Valable jusqu'au, Utiliser avant, Date limite d'utilisation
       Péremption, Date de péremption, Date d'expiration, À utiliser avant, DLU, DLUO, CAD
       Caducidad, Fecha de caducidad, Vence, Venc, Vto, Vencimiento, Fecha de vencimiento, Val
       Validade, Válido até, Válido hasta, Vencimento, Scad, Scadenza, Houdbaar tot, THT
@@ -100,7 +101,8 @@ export const CAPTIONS = {
     ...onlyNumbered('Plot, Survey, Gat, Shop, Unit, Ph, Mob, GST, PO'),
     ...phrases(`
       CAS RN, ISO, DIN, ASTM, REACH, MW, FW, Mol. wt, Molecular weight, Formula, P.O. Box, Box
-      Room, Suite, CEP, CNPJ, CRQ, GB/T, HG/T, ГОСТ, Version, Telephone, Emergency, pH, Lot analysis
+      Room, Suite, CEP, CNPJ, CRQ, GB/T, HG/T, TCVN, JIS, NBR, MRP, Price, Quality control
+      Positive control, Negative control, Storage code, ГОСТ, Version, Telephone, Emergency, pH, Lot analysis
       Actual lot analysis, Batch analysis, Lot specific, Batch values, Analysis of lot, HS code, HSN code
       Zip code, Pin code, Postal code, Bar code, QR code, Gross, Gross wt, Gross weight, Tare, Tare wt
        电话, 传真, 邮编, 分子量, 分子式, 执行标准`),
@@ -121,4 +123,10 @@ export const COMMONEST_CAPTIONS: [string, CaptionKind][] = [
   ['Mfg', 'made'],
   ['Qty', 'size'],
   ['PCode', 'batchCode'],
+];
+
+export const GS1_CAPTIONS: [RegExp, CaptionKind][] = [
+  [/\(10\)(?= ?\w*\d)/g, 'lot'],
+  [/\(240\)/g, 'catalog'],
+  [/\((?:01|11|17|21)\)/g, 'decoy'],
 ];

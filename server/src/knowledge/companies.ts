@@ -15,6 +15,11 @@ export const TRADE_WORDS = words(`
   Industries Enterprises Instruments Genomics Organics Specialities Traders Technology Industry
   International Group Laborchemie Supplies Therapeutics Medical Reactivos`);
 
+/** Words that begin a company's name, mostly in the Romance languages. */
+export const LEADING_WORDS = words(`
+  Laboratoire Laboratoires Laboratorio Laboratorios Laboratori Laboratorium Química Reactivos Productos
+  Produtos Produits Industrias Établissements Société Grupo Groupe Institut Instituto Distribuidora`);
+
 /** What ends a company's name in Chinese and Japanese. */
 export const EAST_ASIAN_FORMS = words('有限公司 有限责任公司 株式会社 试剂厂 化工厂');
 

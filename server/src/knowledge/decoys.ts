@@ -8,7 +8,7 @@ export const NOT_A_CODE = [
   /^(?:UN ?\d{4}|MFCD\d+)$/,
   /^(?:(?:EU)?[HP][2-5]\d\d[- ]?)+$/, // hazard and precautionary statements
   /^[RS] ?\d\d?(?:[-/]\d\d?)+$/, // risk and safety phrases
-  /^(?:\d-)?\d{3}[-. ]\d{3}[-. ]\d{4}$/, // a phone number
+  /^(?:\d-)?\d{3}[-. ]\d{3}[-. ]\d{4}$|^\d{3,4}-\d{7,8}$/, // a phone number
   /^\d{1,3}[.,]\d\d?$|^0[.,]\d+$/, // a measurement
   /^(?:19|20)\d\d$/, // a year
   /^\d{12,14}$|^\d \d{6} \d{6}$/, // the digits under a retail barcode
@@ -19,10 +19,11 @@ export const NOT_A_CODE = [
 
 /** Settings that give any number in them another meaning. */
 export const NUMBERS_IN_CONTEXT = [
-  /\+ ?\d[\d ()./-]{7,}|\(\d{1,4}\) ?\d[\d -]{5,}/g, // a phone number
+  /\+ ?\d[\d ()./-]{7,}|\((?!10\)|240)\d{1,4}\) ?\d[\d -]{5,}/g, // a phone number
   /[\d.,-]+ ?(?:%|°|ppm|g\/|mg\/|U\/|mm\b|nm\b|[µu]m\b|mM\b|hPa)/g, // a measurement
   /[<>≤≥=±] ?[\d.,]+/g, // a limit or a molar mass
   /(?<=[a-z],? )[A-Z]{2},? ?\d{5}(?:-\d{4})?\b|\b(?:[A-Z]{1,2}-)?\d{4,5} [A-Z][a-z]{3,},/g, // a postcode
   /\b(?:9001|13485|14001|17025)\b(?: ?: ?\d{4})?/g, // an ISO standard
+  /\b\d{2,7}-\d\d-\d\b(?!-)/g, // a CAS number, whatever is glued to it
   /(?:[HP][2-5]\d\d[-+, ]{1,3}){2,}[\w+ -]*/g, // a run of hazard statements
 ];

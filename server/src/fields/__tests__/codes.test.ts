@@ -74,6 +74,24 @@ test('keeps all of a code that has spaces or a caption’s letters in it', () =>
   assert.equal(under('Lot No. 3847 2259-4').lotNumber, '3847 2259-4');
 });
 
+test('keeps a captioned code that looks like a size, a date or a formula', () => {
+  for (const lot of ['230714G', '20230714', 'C4H11'])
+    assert.equal(under(`Lot ${lot}`).lotNumber, lot);
+  assert.equal(under('Lot 230714G').quantity, null);
+});
+
+test('takes a catalog number made of abbreviations, and not a phone number', () => {
+  assert.equal(under('EU-HS(HI)\n021-5550123').catalogNumber, 'EU-HS(HI)');
+});
+
+test('reads the lot from the line under a GS1 barcode', () => {
+  assert.equal(under('(01)04012345678901(17)290331(10)K48273').lotNumber, 'K48273');
+});
+
+test('lets no word of a sentence caption the line beside it', () => {
+  assert.equal(under('5572146\nNocif en cas d’ingestion').catalogNumber, '5572146');
+});
+
 test('is sure of a clear, captioned lot, and says where it is', () => {
   const { uncertain, evidence, rawText } = under('Lot K48273');
   const { spans, place } = evidence.lotNumber;

@@ -64,9 +64,15 @@ test('prefers the brand to its owner', () => {
 
 test('finds an unlisted maker by its legal form, its trade, its caption or its domain', () => {
   assert.equal(makerIn('~Brandt & Weller GmbH, 20457 Hamburg'), 'Brandt & Weller');
+  assert.equal(makerIn('~Laboratoires Verdier, 69007 Lyon'), 'Laboratoires Verdier');
   assert.equal(makerIn('Tasman Biosciences'), 'Tasman Biosciences');
   assert.equal(makerIn('Manufactured by: Okapi Salts, Nairobi'), 'Okapi Salts');
   assert.equal(makerIn('~www.veloria.com'), 'veloria');
+});
+
+test('takes a huge logo for neither the name nor all of the maker', () => {
+  const { reagentName, manufacturer } = read('!Silver\n^Plasmid Kit\nSilver Fern Biotech Ltd.');
+  assert.deepEqual([reagentName, manufacturer], ['Plasmid Kit', 'Silver Fern Biotech']);
 });
 
 test('doubts a maker that only a product line gives away', () => {

@@ -2,7 +2,7 @@ import type { BarcodeClaim } from '../../barcodes/claims';
 import type { Maker } from '../../knowledge/makers/maker';
 import { barcodeVerdict } from '../barcodeCheck';
 import { PLAUSIBLE, weigh, type Candidate } from '../candidate';
-import { captionsOn, type Label } from '../label/label';
+import { captionsOn, slotsHolding, type Label } from '../label/label';
 import { clarityOf, wholeSightings } from '../label/legibility';
 import { ramp } from '../ramp';
 import { codeDoubt } from './codeDoubt';
@@ -14,6 +14,9 @@ import { CODE_WEIGHTS, type CodeKind } from './weights';
 /** With no lot in sight, the source batch is the nearest thing to one. */
 const WEAK_CAPTIONS = { lot: 'source', catalog: 'perhapsCatalog' } as const;
 const FIELDS = { lot: 'lotNumber', catalog: 'catalogNumber' } as const;
+
+/** A code made of abbreviations, such as "PBS-1A" or "AB-XT". */
+const MNEMONIC = /^[A-Z]{2,4}(?:-[A-Z\d]{1,4}){1,2}(?:\(\w+\)\w*)?$/;
 
 const charactersIn = (text: string) => text.replace(/[^A-Z\d]/gi, '').length;
 
@@ -33,10 +36,12 @@ function fromForm(code: PrintedCode, text: string, caption: number) {
   const [characters, digits] = [charactersIn(text), digitsIn(text)];
   const packSuffix = packSuffixOf(text) !== undefined;
   return {
-    codeLike: digits >= 3 && ramp(characters + Number(digits < text.length), 2.5, 5.5),
+    codeLike:
+      (digits >= 3 ? 1 : MNEMONIC.test(text) ? 0.8 : 0) *
+      ramp(characters + Number(digits < text.length), 2.5, 5.5),
     packSuffix,
     short: ramp(characters, 4, 2),
-    noDigit: digits === 0,
+    noDigit: digits === 0 && !MNEMONIC.test(text),
     smallLetters: /[A-Z].*[a-z]/.test(text) && !packSuffix,
     looseGroups: / \S{7}| \D{3}/.test(text) || (/ \D| \S{6}/.test(text) && 1 - 0.7 * caption),
     decoy: code.isDecoy,
@@ -57,9 +62,7 @@ function fromPosition(code: PrintedCode, codes: PrintedCode[], { lines }: Label)
   return {
     largePrint: ramp(size, 0.9, 1.4),
     nearTop: ramp(position / lines.length, 0.7, 0.2),
-    besideDate: nearby.some(
-      (other) => other.isDate && Math.abs(other.line.position - position) <= 1,
-    ),
+    besideDate: nearby.some((other) => other.isDate),
     afterCode: nearby.some((other) => comesBefore(other) && isBareCode(other)),
     seenAgain: digitsIn(code.text) > 3 && wholeSightings(code).length > 1,
     garbled: ramp(clarityOf(code), 0.92, 0.6),
@@ -74,10 +77,19 @@ export function codeCandidates(label: Label, makers: Maker[], claims: BarcodeCla
   function candidatesFor(kind: CodeKind): Candidate[] {
     const shapes = makers.flatMap((maker) => maker[kind] ?? []);
     const isNamedInBarcode = claims.some((claim) => claim.kind === kind);
+    const claimed = codes
+      .filter(({ text }) => digitsIn(text) > 2)
+      .flatMap((code) => slotsHolding(label, code));
+    const spare = label.captions.filter(
+      (caption) =>
+        caption.kind === kind &&
+        caption.certainty === 1 &&
+        !claimed.some((slot) => slot.caption === caption),
+    );
     return codes.flatMap((code) => {
       const captions = fromCaptions(kind, code, label);
       const { caption } = captions;
-      if (caption === 0 && digitsIn(code.text) === 0) return [];
+      if (caption === 0 && digitsIn(code.text) === 0 && !MNEMONIC.test(code.text)) return [];
 
       const text = kind === 'catalog' ? withPackSuffixMended(code.text) : code.text;
       const hasShape = fitsShape(text, shapes);
@@ -89,6 +101,9 @@ export function codeCandidates(label: Label, makers: Maker[], claims: BarcodeCla
         ...captions,
         ...fromForm(code, text, caption),
         ...fromPosition(code, caption > 0 ? [] : codes, label),
+        spareCaption:
+          substance > 4 &&
+          spare.some(({ line }) => Math.abs(line.position - code.line.position) <= 4),
         makerShape: hasShape && ramp(substance, 3, 6),
         nearMakerShape: mended !== undefined && ramp(substance, 4, 8),
         barcode: encoded && isNamedInBarcode,

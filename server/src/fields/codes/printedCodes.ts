@@ -18,13 +18,16 @@ export interface PrintedCode extends Excerpt {
   wordsAround: number;
 }
 
-const TOKEN = /[A-Za-z\d]+(?:(?:[-./_]|(?<=\d),(?=\d)| -(?=\w)|(?<=\d)- (?=\d))[A-Za-z\d]+)*/g;
+const TOKEN =
+  /[A-Za-z\d]+(?:(?:[-./_]|(?<=\d),(?=\d)| -(?=\w)|(?<=\d)- (?=\d))[A-Za-z\d]+|\([A-Z]{1,3}\d?\)[A-Z\d]*)*/g;
+/** No container holds 230714 grams: "230714G" is a code. */
+const ODD_AMOUNT = /^\d{2,}[1-9]\d[A-Z]+$|^\d{3,}[1-9][A-Z]+$/;
 const MOST_GROUPS = 4;
 
 function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
   // A letter pair such as "BN" or "UN" may be a caption or the start of a code.
   const clear = onLine(line, captions).filter(
-    ({ certainty, end }) => certainty > 0.8 || !/^-?\w/.test(line.text.slice(end)),
+    ({ certainty, end }) => certainty > 0.8 || !/^\w-?\w/.test(line.text.slice(end - 1)),
   );
   const rest = blanked(line.text, clear);
   const [sizes, dates] = [findPrintedSizes(rest), findPrintedDates(rest)];
@@ -33,7 +36,11 @@ function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
 
   const tokens = spansOf(TOKEN, rest)
     .map((span) => ({ ...span, text: rest.slice(span.start, span.end) }))
-    .filter((token) => /\d|^[A-Z/-]+$/.test(token.text) && !sizes.some((s) => covers(s, token)));
+    .filter(
+      (token) =>
+        /\d|^[A-Z/()-]+$/.test(token.text) &&
+        (ODD_AMOUNT.test(token.text) || !sizes.some((size) => covers(size, token))),
+    );
   const adjoin = (index: number) => {
     const [left, right] = [tokens[index], tokens[index + 1]];
     return Boolean(left && right && rest.slice(left.end, right.start) === ' ');
@@ -69,5 +76,5 @@ function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
 
 export const findPrintedCodes = (label: Label) =>
   label.lines
-    .filter((line) => /\d/.test(line.text) || onLine(line, label.slots).length > 0)
+    .filter((line) => /\d|[A-Z]-[A-Z]/.test(line.text) || onLine(line, label.slots).length > 0)
     .flatMap((line) => codesIn(line, label));

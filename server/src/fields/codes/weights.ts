@@ -1,6 +1,8 @@
 const EITHER_CODE = {
   caption: 6,
   otherCaption: -6,
+  /** A caption nearby has no value, as when codes are stamped askew on a printed form. */
+  spareCaption: 1.5,
   barcode: 5,
   /** A barcode holds it, whether or not it says what it is. */
   encoded: 1,

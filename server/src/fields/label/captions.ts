@@ -1,4 +1,9 @@
-import { CAPTIONS, COMMONEST_CAPTIONS, type CaptionKind } from '../../knowledge/captions';
+import {
+  CAPTIONS,
+  COMMONEST_CAPTIONS,
+  GS1_CAPTIONS,
+  type CaptionKind,
+} from '../../knowledge/captions';
 import { byHeading, phraseFinder } from '../wording/phraseFinder';
 import { bonesOf } from '../wording/skeleton';
 import { blanked, spansOf } from '../wording/spans';
@@ -11,10 +16,13 @@ export interface Caption extends Excerpt {
   certainty: number;
 }
 
-const CERTAINTY = { terse: 0.8, damaged: 0.55, lostPerSlip: 0.15 };
+const CERTAINTY = { terse: 0.8, damaged: 0.55, numbered: 0.55, lostPerSlip: 0.15 };
 /** A short word where a caption would stand: before a mark or a code, or alone as in a box. */
 const CAPTION_PLACE =
   /(?<![\w.-])[A-Za-z][A-Za-z0]{1,4}(?=\.? ?(?:[#:]|No\b))|(?<=^\W?)[A-Za-z][A-Za-z0]{1,4}(?=[.\]]? [A-Z]{0,4}\d\S{3})|(?<=^\W?)[A-Z1][A-Za-z0]?[A-Z](?=\W?$)/g;
+
+/** Words that labels print in their own right. */
+const NO_CAPTION = /^(?:at|RT|Ca|Mg|not|hot|low|red)$/i;
 
 const findListed = phraseFinder(byHeading(CAPTIONS));
 const commonest = trieOf(COMMONEST_CAPTIONS.map(([word, kind]) => [bonesOf(word), kind]));
@@ -29,6 +37,17 @@ function listedCaptions(line: LabelLine): Caption[] {
   });
 }
 
+/** The line under a GS1 barcode numbers its fields. */
+const gs1Captions = (line: LabelLine): Caption[] =>
+  GS1_CAPTIONS.flatMap(([pattern, kind]) =>
+    spansOf(pattern, line.text).map((span) => ({
+      line,
+      ...span,
+      kind,
+      certainty: CERTAINTY.numbered,
+    })),
+  );
+
 /** The commonest captions are too short to be allowed a slip just anywhere. */
 function damagedCaptions(line: LabelLine, listed: Caption[]): Caption[] {
   const rest = blanked(
@@ -36,7 +55,8 @@ function damagedCaptions(line: LabelLine, listed: Caption[]): Caption[] {
     listed.filter(({ kind }) => kind !== 'perhapsCatalog'),
   );
   return spansOf(CAPTION_PLACE, rest).flatMap((span) => {
-    const [kind] = nearestTo(commonest, bonesOf(textOf({ line, ...span })), 1);
+    const word = textOf({ line, ...span });
+    const [kind] = NO_CAPTION.test(word) ? [] : nearestTo(commonest, bonesOf(word), 1);
     return kind ? { line, ...span, kind, certainty: CERTAINTY.damaged } : [];
   });
 }
@@ -48,7 +68,7 @@ const isInSentence = ({ line, end }: Excerpt) =>
 /** The "CI" of "30-002-CI" is part of the code. */
 const isInCode = ({ line, start, end }: Excerpt) =>
   end - start <= 3 &&
-  /\d[A-Z]*[-/]?$/.test(line.text.slice(0, start)) &&
+  /\d[A-Z]*[-/]?$|[A-Z]-$/.test(line.text.slice(0, start)) &&
   !/^[.:# ]+\w/.test(line.text.slice(end));
 
 /** The captions in a line, from left to right. */
@@ -56,7 +76,7 @@ export function findCaptions(line: LabelLine): Caption[] {
   const listed = listedCaptions(line);
   // A bare "No." heads a catalog number only at the start of its line, not in "Agar No. 2".
   const isBare = (caption: Caption) => caption.kind === 'perhapsCatalog' && caption.start > 2;
-  return [...listed, ...damagedCaptions(line, listed)]
+  return [...listed, ...gs1Captions(line), ...damagedCaptions(line, listed)]
     .filter((caption) => !isInSentence(caption) && !isInCode(caption) && !isBare(caption))
     .sort((a, b) => a.start - b.start);
 }

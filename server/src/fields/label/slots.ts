@@ -1,7 +1,7 @@
 import { sharedWidth, type Box } from '../../transcript/geometry';
 import { bestBy } from '../../transcript/statistics';
 import { ramp } from '../ramp';
-import { spansOf } from '../wording/spans';
+import { blanked, spansOf } from '../wording/spans';
 import { takesWords, type Caption } from './captions';
 import { boxPairs, onLine, textOf, wholeOf, type Excerpt, type LabelLine } from './excerpt';
 
@@ -14,6 +14,7 @@ export interface Slot extends Excerpt {
 
 type Fit = (caption: Box, value: Box) => number;
 
+/** Marks, "No." and a date's format may part a caption from its value. */
 const LEADER = /^(?:[^\p{L}\p{N}<>≤≥+-]|-+(?!\d)|N[o°º]?[.°º:]|No\b|(?:YY|MM|DD|AA|JJ)+\b)*/u;
 
 const holdsValue = (slot: Slot) =>
@@ -57,7 +58,7 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
       const onSheet = others.filter(({ fragments }) =>
         fragments.some((view) => view.sheet === sheet),
       );
-      return bestBy(onSheet, (line) => fitOf(wholeOf(line))) ?? [];
+      return bestBy(onSheet, (line) => fitOf(wholeOf(line)) * ramp(line.text.length, -2, 4)) ?? [];
     });
     // Under a row of captions, the values of several columns may have been read as one line.
     const inRow =
@@ -88,6 +89,12 @@ export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
         );
         return [after, ...slotsBeside(caption, toTheRight, lacking)];
       }
+      // Among other words, a caption's word is likelier prose than the head of a column.
+      const otherWords =
+        blanked(caption.line.text, onLine(caption.line, captions))
+          .match(/\p{L}{3,}/gu)
+          ?.filter((word) => !/^[YMDAJ]+$/.test(word)) ?? [];
+      if (otherWords.length > (caption.kind === 'decoy' ? 0 : 2)) return [after];
       const right = after.end === caption.line.text.length ? slotsBeside(caption, toTheRight) : [];
       if (right.some(isFilled)) {
         return [after, ...right];

@@ -1,5 +1,5 @@
-import { weigh, type Candidate } from '../candidate';
-import { sharePrint, type Excerpt } from '../label/excerpt';
+import { CONVINCING, weigh, type Candidate } from '../candidate';
+import { sharePrint, wholeOf, type Excerpt } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { ramp } from '../ramp';
 import { bonesOf } from '../wording/skeleton';
@@ -46,7 +46,7 @@ function listedCandidate(mention: Mention, mentions: Mention[]): Candidate {
     amongWords: !asCompany && ramp(share, 0.5, 0.2),
     repeated: ramp(others.length, 0, 2),
     largePrint: ramp(line.size, 0.9, 1.5),
-    asOwner: /\b(?:by|of|an?) ?$/i.test(line.text.slice(0, start)),
+    asOwner: mentions.length > 1 && /\b(?:by|of|an?) ?$/i.test(line.text.slice(0, start)),
     remote: line.remoteness,
   });
   return { ...found, score };
@@ -62,4 +62,14 @@ export function makerCandidates(label: Label, mentions: Mention[]): Candidate[] 
         ((mention.start <= name.start && !mention.slips) || mention.length > 6),
     );
   return [...listed, ...unlistedMakers(label).filter(({ excerpts }) => !excerpts.some(isListed))];
+}
+
+/** Lines that are only a maker's name or a part of it, as a logo is. */
+export function logoLines({ lines }: Label, makers: Candidate[]): Excerpt[] {
+  const names = makers
+    .filter(({ score }) => score >= CONVINCING)
+    .map(({ value }) => bonesOf(value));
+  return lines
+    .filter(({ text }) => names.some((name) => name.includes(bonesOf(text))))
+    .map(wholeOf);
 }

@@ -1,4 +1,4 @@
-import { CONVINCING, weigh, type Candidate } from '../candidate';
+import { CONVINCING, PLAUSIBLE, weigh, type Candidate } from '../candidate';
 import { sharePrint, textOf, type Excerpt } from '../label/excerpt';
 import { captionsOn, type Label } from '../label/label';
 import { clarityOf, isFaint } from '../label/legibility';
@@ -22,8 +22,8 @@ const WEIGHTS = {
   garbled: -2,
   remote: -5,
 };
-/** Keeps a stranger, such as a distributor, behind a listed maker that is plainly named. */
-const CEILING = CONVINCING + 0.3;
+/** A listed maker plainly named comes first, then a full name, a logo, and last a garbled word. */
+const CEILINGS = { company: CONVINCING + 0.3, logo: CONVINCING - 0.3, faint: PLAUSIBLE + 0.8 };
 const NEEDED_CONFIDENCE = 0.85;
 
 /** Companies known only by how the label prints them. */
@@ -64,7 +64,12 @@ export function unlistedMakers(label: Label): Candidate[] {
       garbled: ramp(clarityOf(name), 0.92, 0.6),
       remote: name.line.remoteness,
     });
-    const doubt = isFaint(name, NEEDED_CONFIDENCE) ? 'faint' : company ? undefined : 'readerUnsure';
-    return { value, excerpts, doubt, score: Math.min(score, CEILING + score / 100) };
+    const doubt = isFaint(name, NEEDED_CONFIDENCE) ? 'faint' : undefined;
+    return {
+      value,
+      excerpts,
+      doubt,
+      score: Math.min(score, CEILINGS[doubt ?? (company ? 'company' : 'logo')] + score / 100),
+    };
   });
 }

@@ -43,7 +43,7 @@ function headlineOf(pieces: Piece[]) {
   );
   const allNamed = legible.filter(({ words }) => namingOf(words) > 0);
   const english = allNamed.filter((piece) => !isForeign(piece));
-  const named = sizeOf(english) > 0.6 * sizeOf(allNamed) ? english : allNamed;
+  const named = sizeOf(english) > 0.65 * sizeOf(allNamed) ? english : allNamed;
   // An unknown logo may dwarf the name, so the very largest print has only half a say.
   const size = Math.sqrt(sizeOf(legible) * (sizeOf(named) || sizeOf(legible))) || 1;
   return {
@@ -92,16 +92,17 @@ export function nameCandidates(label: Label, taken: Excerpt[]): Candidate[] {
       ),
       company: first.isCompany,
       measured: first.isMeasured,
-      fewCharacters: !naming && ramp(text.length, 4, 2),
+      fewCharacters: !naming && (!/\p{L}{3}|^\p{L}+-?\d{3}/u.test(text) || ramp(text.length, 4, 2)),
       garbled: ramp(mean(name.map(({ clarity }) => clarity)), 0.85, 0.5),
       remote: first.line.remoteness,
     });
+    const clearWords = name.flatMap((piece) => piece.clearWords);
     // The name as it was read, and without its last line in case that is not part of it.
-    const alternatives = [text, mendedName(joined(name.slice(0, -1)))].filter(
+    const alternatives = [text, mendedName(joined(name.slice(0, -1)), clearWords)].filter(
       (other) => other && !isUnfinished(other),
     );
     return {
-      value: mendedName(text),
+      value: mendedName(text, clearWords),
       excerpts: name,
       score,
       doubt: nameDoubt(label, name),

@@ -36,15 +36,15 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
     name.some((piece) => lostItsStart(piece) || (!isVouched(piece) && mayBeCutOff(label, piece)))
   )
     return 'cutOff';
-  // Only chemistry tells where a name begins and ends: a product's may have more lines or fewer.
-  const isSubstance = words.some(
-    ({ known }) => known?.kind === 'substance' || known?.kind === 'foreign',
-  );
-  const isSurelyJoined = name.slice(0, -1).every(({ text }) => isUnfinished(text));
-  return isSubstance &&
-    isSurelyJoined &&
-    knownShare(words) > 0.7 &&
-    !words.some(({ known }) => known?.isGuess)
-    ? undefined
-    : 'readerUnsure';
+  // Only grammar and vocabulary tell where a name begins and ends.
+  const isSurelyJoined = name.every((piece, index) => {
+    const previous = name[index - 1];
+    return (
+      !previous ||
+      isUnfinished(previous.text) ||
+      (piece.words.length === 1 && knownShare(piece.words) === 1)
+    );
+  });
+  const isFamiliar = knownShare(words) > 0.7 && !words.some(({ known }) => known?.isGuess);
+  return isSurelyJoined && isFamiliar ? undefined : 'readerUnsure';
 }

@@ -1,7 +1,9 @@
 import { plainPrint } from '@/core/plainPrint';
 
 import { sum } from '../../transcript/statistics';
+import { ramp } from '../ramp';
 import { listedWord, lookUpWord, type KnownWord, type WordKind } from '../wording/lexicon';
+import { bonesOf } from '../wording/skeleton';
 
 export interface NameWord {
   text: string;
@@ -32,12 +34,17 @@ export const knownShare = (words: NameWord[]) =>
 export const namingOf = (words: NameWord[]) =>
   Math.max(
     0,
-    ...words.map(({ known }) => (known ? NAMING[known.kind] * (known.isGuess ? 0.7 : 1) : 0)),
+    ...words.map(({ text, known }) =>
+      known ? NAMING[known.kind] * (known.isGuess ? 0.7 * ramp(text.length, 4, 6) : 1) : 0,
+    ),
   );
 
-function mendedWord(word: string): string {
+function mendedWord(word: string, isClear: boolean): string {
   const { spelling = word } = lookUpWord(word) ?? {};
-  if (plainPrint(spelling) === plainPrint(word)) return word;
+  // A clear reading may still lose a thin letter or swap twins, but otherwise it is another word.
+  const isAnotherWord =
+    isClear && spelling.length <= word.length && bonesOf(spelling) !== bonesOf(word);
+  if (isAnotherWord || plainPrint(spelling) === plainPrint(word)) return word;
   if (/\p{Lu}/u.test(spelling)) return spelling;
   if (word.replace(/\P{Lu}/gu, '').length > word.length / 2) return spelling.toUpperCase();
   return /^\p{Lu}/u.test(word) || /^l/.test(word) !== /^l/.test(spelling)
@@ -51,10 +58,10 @@ function withoutStraySpace(space: string, before: string, after: string): string
 }
 
 /** A name as it was printed, as far as the vocabulary can tell: "Dimethyi" is "Dimethyl". */
-export function mendedName(name: string): string {
+export function mendedName(name: string, clearWords: string[]): string {
   return name
     .replace(SPACE_BETWEEN_WORDS, withoutStraySpace)
-    .replace(WORD, mendedWord)
+    .replace(WORD, (word) => mendedWord(word, clearWords.includes(word)))
     .replace(/(?<=\p{L})(?: -|- )(?=\p{L})/gu, '-')
     .replace(ROMAN_NUMERAL, (numeral) => numeral.replace(/[^V]/g, 'I'))
     .replace(/\(([^()[\]]*)\]/g, '($1)');

@@ -4,7 +4,7 @@ import { partition } from '../../transcript/statistics';
 import { takesWords, type Caption } from '../label/captions';
 import { onLine, textOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
-import { clarityOf } from '../label/legibility';
+import { clarityOf, isFaint } from '../label/legibility';
 import { findCompanyWords } from '../maker/companies';
 import { blanked, spansOf } from '../wording/spans';
 import { nameWordsOf, type NameWord } from './nameWords';
@@ -14,6 +14,8 @@ export interface Piece extends Excerpt {
   text: string;
   words: NameWord[];
   clarity: number;
+  /** Words whose every letter was read beyond doubt. */
+  clearWords: string[];
   /** Its line is a hazard statement, a direction or other small print. */
   isBoilerplate: boolean;
   isCompany: boolean;
@@ -26,9 +28,10 @@ const PURITY = /(?:[,;] ?|[≥>]=? ?|\bmin\.? ?|\b(?=9[7-9]))[\d.,+ -]*\d\+? ?%.
 const DETAILS = /\bfor \d.*|, ?\d[\d.,± ]*(?:[mµu]?g|U) ?\/.*|\bw\/o? .*/g;
 const TRADE_MARK = /[®™©@?"]|(?<=\p{Ll}) ?T ?M\b| TM\b/gu;
 const RUN = /[\p{L}\d([][^\t]*[\p{L}\d)\]%+-]/gu;
-const MEASURED = /[<≤=]|\b0[.,]0\d* ?%|\bmax\b|\.{3}|\[[+-]\]/i;
+const MEASURED = /[<≤=]|\b0[.,]0\d* ?%|\bmax\b|\b[mfp]\.[mw]\.|^\d\. ?[a-z]|\.{3}|\[[+-]\]/i;
 /** In print this large, a word such as "Dissolved" or "Density" may well be part of a name. */
 const HEADLINE_SIZE = 1.1;
+const BEYOND_DOUBT = 0.97;
 const ADDRESS = /www|@\w|\.com\b/i;
 
 /** Many captions are also words of names: "Cas9 Control Pack", "Buffer pH 7.00". */
@@ -37,11 +40,20 @@ function actsAsCaption(caption: Caption): boolean {
     caption.line.text.slice(0, caption.start),
     caption.line.text.slice(caption.end),
   ];
-  if (/^pH$/i.test(textOf(caption))) return false;
+  if (/^(?:pH|COD|SDS)$/i.test(textOf(caption))) return false;
   return (
     /^\W*[:#]|^\W*\S*\d\S*\d/.test(after) ||
     !/\p{L}{3}/u.test(before + after) ||
     takesWords(caption)
+  );
+}
+
+/** In "Technical Buffer" the first word is part of the name, not a grade. */
+function describesProduct({ line, start, end }: Excerpt): boolean {
+  return (
+    start === 0 &&
+    nameWordsOf(line.text.slice(end))[0]?.known?.kind === 'product' &&
+    !/^\W*reagent/i.test(line.text.slice(end))
   );
 }
 
@@ -63,11 +75,15 @@ export function piecesOf(line: LabelLine, label: Label, taken: Excerpt[]): Piece
     ...captions,
     ...values,
     ...onLine(line, taken),
-    ...grades,
+    ...grades.filter((grade) => !describesProduct(grade)),
     ...findPrintedSizes(line.text),
     ...spansOf(PURITY, line.text),
     ...spansOf(DETAILS, line.text),
   ]);
+  const clearWords = spansOf(/\p{L}{5,}/gu, rest)
+    .map((span) => ({ line, ...span }))
+    .filter((word) => !isFaint(word, BEYOND_DOUBT))
+    .map(textOf);
   return spansOf(RUN, rest)
     .map((span) => {
       const text = rest
@@ -83,6 +99,7 @@ export function piecesOf(line: LabelLine, label: Label, taken: Excerpt[]): Piece
         text,
         words: nameWordsOf(text),
         clarity: clarityOf({ line, ...span }),
+        clearWords,
         isBoilerplate: boilerplate.length > 0,
         isMeasured: MEASURED.test(rest),
         isCompany,

@@ -1,13 +1,13 @@
 import { sharedWidth, type Box } from '../../transcript/geometry';
 import { bestBy } from '../../transcript/statistics';
-import { boxPairs } from '../label/excerpt';
+import { boxPairs, wholeOf } from '../label/excerpt';
 import { bonesOf } from '../wording/skeleton';
-import { knownShare } from './nameWords';
+import { knownShare, type NameWord } from './nameWords';
 import type { Piece } from './pieces';
 
 const MOST_LINES = 4;
 /** A name this long goes on only where its grammar demands it. */
-const USUAL_WORDS = 8;
+const USUAL_WORDS = 10;
 /** Endings that leave a name unfinished: a cation, an acid's adjective, a radical, a joining word. */
 const UNFINISHED =
   /(?:(?<!med)ium|ic|(?<!anhydr)ous|yl|thylene|hydrogen|zinc|silver|copper|lead|iron|nickel|cobalt|\([IVl]+\)|\b(?:and|for|with|of|de|di)|[-&])$/i;
@@ -25,16 +25,16 @@ function stepTo(last: Box, next: Box): number {
   return drop > 0 && drop < 1.8 && sharedWidth(last, next) > 0.4 * narrower ? drop : Infinity;
 }
 
-const stemsOf = ({ words }: Piece) =>
+const stemsOf = (words: NameWord[]) =>
   words
     .filter(({ text }) => text.length > 3)
     .map(({ text, known }) => bonesOf(known?.spelling ?? text).slice(0, 4));
 
 /** Labels repeat the name in other languages, in the same print, right under it. */
 function restates(name: Piece[], next: Piece): boolean {
-  const stems = name.flatMap(stemsOf);
+  const stems = name.flatMap(({ words }) => stemsOf(words.filter(({ known }) => known)));
   const changesLanguage = name.some(isForeign) !== isForeign(next) && !/^d[ei] /i.test(next.text);
-  return changesLanguage || stemsOf(next).some((stem) => stems.includes(stem));
+  return changesLanguage || stemsOf(next.words).some((stem) => stems.includes(stem));
 }
 
 function continues(name: Piece[], last: Piece, next: Piece): boolean {
@@ -43,7 +43,7 @@ function continues(name: Piece[], last: Piece, next: Piece): boolean {
   if (/[\p{L}\d]/u.test(between) || sizeRatio < 0.6 || sizeRatio > 1.5) return false;
   if (/(?:-|\bd[ei])$/i.test(last.text)) return true;
   const words = name.flatMap((piece) => piece.words);
-  if (isUnfinished(last.text) && next.words[0]?.known)
+  if (isUnfinished(last.text) && knownShare(last.words) > 0.3 && next.words[0]?.known)
     return words.length === 1 ? !isForeign(next) : !restates(name, next);
 
   const isOneName = words.length + next.words.length <= USUAL_WORDS && !restates(name, next);
@@ -52,7 +52,11 @@ function continues(name: Piece[], last: Piece, next: Piece): boolean {
   const endsName = next.words.at(-1)?.known?.kind === 'product' && /^\P{Ll}/u.test(next.text);
   if (endsName && next.words.length <= 2) return true;
   const isDescription = /^\p{Ll}.*,/u.test(next.text);
-  return sizeRatio > 0.83 && !isDescription && (endsName || knownShare(next.words) > 0.3);
+  return (
+    sizeRatio > 0.83 &&
+    !isDescription &&
+    (endsName || /^(?:for|and|with) /i.test(next.text) || knownShare(next.words) > 0.3)
+  );
 }
 
 /** The piece and those that carry its name on, along the row and over the next lines. */
@@ -61,7 +65,7 @@ export function wrappedFrom(first: Piece, pieces: Piece[]): Piece[] {
   for (const last of name) {
     const next = bestBy(
       pieces.filter(({ line }) => !name.some((piece) => piece.line === line)),
-      (piece) => -Math.min(...boxPairs(last, piece).map((boxes) => stepTo(...boxes))),
+      (piece) => -Math.min(...boxPairs(wholeOf(last.line), piece).map((boxes) => stepTo(...boxes))),
     );
     if (next && name.length < MOST_LINES && continues(name, last, next)) name.push(next);
   }

@@ -9,7 +9,7 @@ export interface SizeOnLabel extends PrintedSize, Excerpt {
   otherUnits?: string[];
 }
 
-const AMOUNT = String.raw`(?<![\w.,/-])((?:[1-5]|25|12)0{0,3}|125|[0-2][.,]5)`;
+const AMOUNT = String.raw`(?<![\w.,/-])((?:[1-5]|25|12)0{0,3}|125|[0-2][.,][1-9]5?)`;
 const before = (unit: string) =>
   new RegExp(String.raw`${AMOUNT} ?${unit}(?![\p{L}\d/.,%°-])`, 'gu');
 const alone = (unit: string) => new RegExp(String.raw`(?<=^\W*)${AMOUNT} ?${unit}$`, 'gu');
@@ -19,11 +19,19 @@ const MISREAD_UNITS: [RegExp, string, ...string[]][] = [
   [alone(String.raw`(?<!\d\d ?)[1I|!]`), 'L'],
   [alone('[9q]'), 'g'],
   [alone('m'), 'mL', 'mg'],
-  [before('(?:mi|mt|rnl|nl)'), 'mL'],
+  [before('(?:mi[lL]?|mt|rn[lL]|nl)'), 'mL'],
   [before('k[9qa]'), 'kg'],
-  [before('[pyH][lLI1]'), 'µL'],
-  [before('[pyH]g'), 'µg'],
+  [before('[pPyH][lLI1]'), 'µL'],
+  [before('[pPyH]g'), 'µg'],
   [before('µ'), 'µL', 'µg'],
+];
+/** Counts of things that have no unit of their own. */
+const COUNTED_THINGS: [RegExp, string][] = [
+  [
+    /\b([1-9]\d{0,3}) ?(?:[a-z]+ )?(?:packs|packets|pillows|plates|cuvettes|sheets|tubes|columns|cassettes|count|nos)\b/gi,
+    'pcs',
+  ],
+  [/(?<![\w-])([1-9]\d{1,2}) ?(?:[Dd]et(?:erminations|erminaciones)?|T)\b/g, 'tests'],
 ];
 /** The tail of a µ is easily lost, and no bottle holds this many litres. */
 const TOO_MANY_LITRES = 50;
@@ -61,12 +69,17 @@ function sizesIn(line: LabelLine, label: Label): SizeOnLabel[] {
   const sizes = findPrintedSizes(text).map((size) => withLostPrefix({ line, ...size }, label));
   if (sizes.length > 0) return sizes;
 
-  return MISREAD_UNITS.flatMap(([pattern, unit, ...otherUnits]) =>
+  const sizesLike = (pattern: RegExp, unit: string) =>
     [...text.matchAll(pattern)].flatMap(({ 0: print, 1: amount, index }) => {
       const size = readPrintedSize(`${amount} ${unit}`);
-      return size ? { ...size, line, start: index, end: index + print.length, otherUnits } : [];
-    }),
-  );
+      return size ? { ...size, line, start: index, end: index + print.length } : [];
+    });
+  return [
+    ...COUNTED_THINGS.flatMap(([pattern, unit]) => sizesLike(pattern, unit)),
+    ...MISREAD_UNITS.flatMap(([pattern, unit, ...otherUnits]) =>
+      sizesLike(pattern, unit).map((size) => ({ ...size, otherUnits })),
+    ),
+  ];
 }
 
 export const findSizes = (label: Label) => label.lines.flatMap((line) => sizesIn(line, label));

@@ -22,7 +22,8 @@ const WEIGHTS = {
   midSentence: -1.5,
   /** The same amount in other terms: "1 mL (100 µg)". */
   afterAnother: -1,
-  guessedUnit: -2,
+  imperial: -1.5,
+  guessedUnit: -1.2,
   roundNumber: 1,
   oddNumber: -1.5,
   largePrint: 1,
@@ -47,12 +48,19 @@ function doubtAbout(label: Label, size: SizeOnLabel): Candidate['doubt'] {
 }
 
 /** Candidates for the container's size, which may be printed only in the catalog number. */
-export function sizeCandidates(label: Label, catalog?: Candidate): SizeCandidate[] {
+export function sizeCandidates(
+  label: Label,
+  catalog?: Candidate,
+  lot?: Candidate,
+): SizeCandidate[] {
   const packed = readPrintedSize(packSuffixOf(catalog?.value ?? '') ?? '');
   const packedValue = packed && spelled(packed.quantity, packed.unit);
 
   const candidates = findSizes(label)
-    .filter((size) => !catalog?.excerpts.some((code) => sharePrint(code, size)))
+    .filter(
+      (size) =>
+        ![catalog, lot].some((code) => code?.excerpts.some((print) => sharePrint(print, size))),
+    )
     .map((size): SizeCandidate => {
       const { line, quantity, unit, otherQuantity, otherUnits } = size;
       const value = spelled(quantity, unit);
@@ -69,7 +77,9 @@ export function sizeCandidates(label: Label, catalog?: Candidate): SizeCandidate
         amongWords: ramp(words, 1, 5) * (1 - captions.caption),
         midSentence: /\p{L}{3}.*\t.*\p{L}{3}/u.test(rest) && 1 - captions.caption,
         afterAnother:
-          /\d/.test(rest.slice(0, size.start)) && /[(|[/] ?$/.test(rest.slice(0, size.start)),
+          /\d ?[mµuk]?[gl]\b/i.test(rest.slice(0, size.start)) &&
+          /[(|[/] ?$/.test(rest.slice(0, size.start)),
+        imperial: /oz|lb|pint|gal/.test(unit),
         guessedUnit: otherUnits !== undefined,
         roundNumber: ROUND_NUMBER.test(figures),
         oddNumber: !ROUND_NUMBER.test(figures) && ramp(figures.length, 2, 4),

@@ -58,7 +58,7 @@ const endingOf = (word: string) =>
   plainPrint(word)
     .slice(-3)
     .replace(/c$/, 'e')
-    .replace(/[^aeo]/g, '');
+    .replace(/[^aeo]/g, '') + outlineOf(word.slice(-1));
 
 export function listedWord(word: string): KnownWord | undefined {
   const [listed] = nearestTo(wholeWords, bonesOf(word), 0);

@@ -29,9 +29,10 @@ function isPhrase(
   const print = text.slice(start, end);
   // A digit stands in for a letter only inside a word: "L0T", never the 1 of "Lot 1D45".
   if (/(?<!\p{L})\d|\d\d/u.test(print) || /^\d[\d/-]/.test(text.slice(end - 1))) return false;
-  // "In" is not "L/N", and "re F" is not "REF".
+  // "In" is not "L/N", "BnArt" holds no "BN", and "re F" is not "REF".
   if (length <= 2 && plainPrint(print).match(/[il]/)?.[0] !== plainPrint(phrase).match(/[il]/)?.[0])
     return false;
+  if (length <= 2 && /^\p{Lu}\p{Ll}/u.test(text.slice(end))) return false;
   if (length <= 4 && /[a-z,] /i.test(print) && /^\w+$/.test(phrase)) return false;
 
   if (!slips && length >= UNMISTAKABLE_LENGTH) return true;

@@ -17,7 +17,8 @@ export const PRODUCT_WORDS = words(`
   cassette column columns cartridge discs titrant electrolyte developer fixative mountant mounting
   decolorizer staining stripping resuspension neutralization dilution enrichment growth basal
   triple sugar coliform salmonella shigella listeria anaerobic viability proliferation
-  quantification expression recovery cleanup viral nucleic tissue stem`);
+  quantification expression recovery cleanup viral nucleic tissue stem fluorescent fluorescence pathogen
+  covid sars influenza malaria dengue pregnancy grouping real time one step hot start`);
 
 /** Words that qualify a name and follow it, but name nothing by themselves. */
 export const FORM_WORDS = words(`

@@ -79,7 +79,7 @@ const ABBREVIATIONS = `
   HBSS HCl HEPES HRP IgG IgM IMDM IPTG MEM MES MOPS MTT NADH NaOH PBS PCR PEG PMSF qPCR RNA RNase
   RPMI SSC SYBR TAE Taq TBE TBS TEMED THF TMB TRIzol DEPC RIPA CHAPS PIPES TCEP DPPH ABTS mRNA siRNA
   dsDNA AgeI ApaI BamHI BglII BsaI BsmBI ClaI DpnI EcoRI EcoRV HindIII KpnI MluI NcoI NdeI NheI NotI
-  PstI SacI SalI SmaI SpeI XbaI XhoI`;
+  PstI SacI SalI SmaI SpeI XbaI XhoI COD BOD TOC TDS ORP KCl NaCl HIV HCV HBsAg CRP hCG TSH`;
 
 /** English words that name a substance. Misread words are mended towards these. */
 export const SUBSTANCES = [

@@ -37,7 +37,11 @@ export const FOREIGN_WORDS = words(`
   fosforico phosphorique borico borique citrico citrique ascorbico ascorbique oxalico salzsaure
   schwefelsaure salpetersaure essigsaure solucion solucao soluzione losung tampon tampao puffer agua eau
   wasser azul bleu blau rojo rouge rot vermelho verde vert naranja metileno metilo fenolftaleina fenol
-  anidro anhidro anhydre wasserfrei hidratado reactivo reactif reagente caldo bouillon gelose`);
+  anidro anhidro anhydre wasserfrei hidratado reactivo reactif reagente caldo bouillon gelose
+  axit asam asit liqueur noir jaune soude potasse chaux amidon soufre iode mercure etain baryum
+  ammoniaque methyle ethyle ethylique methylique peroxyde cyanure huile sel charbon saccharose uree
+  indicateur etalon milieu azufre enxofre yodo iodo mercurio niquel cobalto manganeso amarillo negro
+  indicador patron padrao lauge salz indikator`);
 
 /** Characters that mark a Chinese or Japanese line as the name of a substance. */
 export const SUBSTANCE_CHARACTERS =
