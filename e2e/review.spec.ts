@@ -276,7 +276,7 @@ test('Re-extract keeps unsaved edits, blanks nothing, and changes nothing when i
   await expect(review.box('Lot number')).toHaveValue('MINE-1');
   await expect(app.button('Use NEW-2')).toBeVisible();
   await expect(review.box('Manufacturer')).toHaveValue('Sigma-Aldrich');
-  await expect(review.field('Manufacturer')).toContainText('did not find this value');
+  await expect(review.field('Manufacturer')).toContainText('latest reading did not find');
   await expect(page.getByRole('button', { name: 'Read from 1 photo' })).toHaveCount(2);
 });
 

@@ -80,11 +80,13 @@ function asTyped(meanings: Meaning[], text: string, format: 'dmy' | 'mdy'): Mean
   return /^\d\d?\D/.test(text) ? yearLast : meanings;
 }
 
-function readingOf(meanings: Meaning[]): DateReading {
+function readingOf(meanings: Meaning[], text: string): DateReading {
   const [first] = meanings;
   if (!first) return { kind: 'invalid' };
   const dates = [...new Set(meanings.map(({ date }) => date))];
-  if (dates.length > 1) return { kind: 'ambiguous', dates };
+  // 31/06/27 is more likely a slip or a misreading than 27 June 2031.
+  const isLastResort = first.order === 'ymd' && !text.includes(first.date.slice(0, 4));
+  if (dates.length > 1 || isLastResort) return { kind: 'ambiguous', dates };
   return { kind: 'date', date: first.date, monthOnly: !first.order.includes('d') };
 }
 
@@ -100,7 +102,7 @@ function readDate(text: string, choose: typeof asPrinted): DateReading {
     return match ? [meaningsOf(match, orders)] : [];
   });
   if (matches.length === 0 && !NUMBERS_WITH_MARKS.test(bare)) return { kind: 'none' };
-  return readingOf(choose(matches.flat(), bare));
+  return readingOf(choose(matches.flat(), bare), bare);
 }
 
 /** What a label means by a date. A month alone means its last day. */
@@ -121,7 +123,7 @@ export function findPrintedDates(line: string): FoundDate[] {
   const candidates = WITHIN_LINE.flatMap(({ pattern, orders }) =>
     [...plain.matchAll(pattern)].flatMap((match) => {
       const [printed, ...parts] = match;
-      const reading = readingOf(asPrinted(meaningsOf(match, orders), printed));
+      const reading = readingOf(asPrinted(meaningsOf(match, orders), printed), printed);
       const inFull = parts.length === 3 && /^\d{4}[^\d ]|\D\d{4}$/.test(printed);
       if (reading.kind === 'invalid' && !inFull) return [];
       const end = match.index + printed.length;

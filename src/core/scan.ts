@@ -63,7 +63,8 @@ export type Doubt = DoubtReason | 'goneFromReading' | 'unresolvedDate' | 'partia
 /** A value that one tap puts in a field. */
 export interface Choice {
   values: Partial<ScanValues>;
-  place?: Place;
+  /** Left out for another reading of the field's own print; null when its print is unknown. */
+  place?: Place | null;
 }
 
 /** What is known about a field besides its value. */
@@ -75,7 +76,7 @@ export interface FieldNote {
   place?: Place;
   barcodeAgrees?: boolean;
   /** What a later reading says in place of the confirmed value. */
-  suggestion?: Choice;
+  suggestion?: Choice & { doubt?: Doubt };
 }
 
 export interface ReviewState {

@@ -17,6 +17,7 @@ export const commonText = {
   delete: 'Delete',
   done: 'Done',
   loading: 'Loading',
+  more: 'More actions',
   retry: 'Retry',
   photoMissing: 'Photo missing',
   toCheck: (count: number) => `${count} to check`,

@@ -18,7 +18,6 @@ export const reviewText = {
     leave: 'Discard changes',
   },
   menu: {
-    open: 'More actions',
     reExtract: 'Re-extract',
     reExtractOffline: 'Re-extract (offline)',
     changePhotos: 'Change photos',
@@ -67,10 +66,14 @@ export const fieldText = {
   looksRight: 'Looks right',
   leaveEmpty: 'Leave empty',
   keepMine: 'Keep mine',
-  suggestion: 'The new reading differs from your value.',
+  suggestion: (doubt?: Doubt) =>
+    doubt
+      ? `The new reading differs, but is itself in doubt. ${doubtText[doubt]}`
+      : 'The new reading differs from your value.',
   units: 'Suggested units',
   printed: (text: string) => `Label says “${text}”`,
   entered: (text: string) => `From “${text}”`,
+  corrected: (text: string, day: string) => `Read as “${text}”, changed to ${day}.`,
   monthEnd: (day: string) => `${day}, the last day of that month`,
 };
 
@@ -89,7 +92,7 @@ export const doubtText: Record<Doubt, string> = {
   readersDisagree: 'Two readers read this differently.',
   notOnPhoto: 'This value could not be found on the photo.',
   readerUnsure: 'This was hard to read. Compare it with the label.',
-  goneFromReading: 'The latest reading did not find this value.',
+  goneFromReading: 'The latest reading did not find all of this value.',
   unresolvedDate: 'The printed text does not give one certain date.',
   partialSize: 'Only part of the size was read.',
 };
@@ -118,6 +121,7 @@ export const problemText: Record<Problem['kind'], string> = {
   impossibleDate: 'That date is not in the calendar',
   ambiguousDate: 'Which date do you mean?',
   notPositive: 'Enter a number greater than 0',
+  twoUnits: 'The two boxes name different units',
   ambiguousNumber: 'Which number do you mean?',
 };
 

@@ -5,13 +5,17 @@ import { printedValues, unresolvedDateNote } from './printedValues';
 import type { Worksheet } from './worksheet';
 
 function confirm(sheet: Worksheet, field: ReviewField, note: FieldNote): Worksheet {
-  const place = note.place ?? sheet.notes[field].place;
-  return { ...sheet, notes: { ...sheet.notes, [field]: { ...note, place, confirmed: true } } };
+  const { place } = sheet.notes[field];
+  return { ...sheet, notes: { ...sheet.notes, [field]: { place, ...note, confirmed: true } } };
 }
 
 export function typeEntry(sheet: Worksheet, box: ScanField, text: string): Worksheet {
+  const field = reviewFieldOf(box);
+  const note = sheet.notes[field];
+  // A unit does not say whether 1.250 meant 1250.
+  const stillAsks = box === 'unit' && note.doubt === 'ambiguousNumber';
   const entries = { ...sheet.entries, [box]: text };
-  return confirm({ ...sheet, entries }, reviewFieldOf(box), {});
+  return confirm({ ...sheet, entries }, field, stillAsks ? note : {});
 }
 
 /** Keeps the value as it stands, and drops its marker or suggestion. */
@@ -24,12 +28,17 @@ export function choose(sheet: Worksheet, field: ReviewField, { values, place }: 
   return confirm(
     { ...sheet, values: { ...sheet.values, ...values }, entries: Object.fromEntries(otherEntries) },
     field,
-    { place, ...unresolvedDateNote(values) },
+    { ...(place !== undefined && { place: place ?? undefined }), ...unresolvedDateNote(values) },
   );
 }
 
 /** Fills a field from a piece of the raw text. Print that has two meanings still asks. */
-export function takePrint(sheet: Worksheet, field: ReviewField, text: string, place?: Place) {
+export function takePrint(
+  sheet: Worksheet,
+  field: ReviewField,
+  text: string,
+  place: Place | null = null,
+) {
   const [likely, ...alternatives] = printedValues(field, text).map((values) => ({ values, place }));
   if (!likely) return sheet;
   const filled = choose(sheet, field, likely);

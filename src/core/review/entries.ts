@@ -19,6 +19,7 @@ export interface Problem {
     | 'impossibleDate'
     | 'ambiguousDate'
     | 'notPositive'
+    | 'twoUnits'
     | 'ambiguousNumber';
   choices?: Choice[];
 }
@@ -32,10 +33,14 @@ type Outcome = Partial<ScanValues> | Problem;
 
 const NUMBER_THEN_UNIT = /^(.*\d)\s*(\p{L}[\p{L} .]*)$/u;
 
-function couldMean(printed: string, date: string): boolean {
+export function couldMean(printed: string, date: string): boolean {
   const reading = readPrintedDate(printed);
   if (reading.kind === 'ambiguous') return reading.dates.includes(date);
   return reading.kind === 'date' && reading.date === date;
+}
+
+function printedDate({ values: { expirationRaw }, rawText }: Worksheet): string | null {
+  return expirationRaw && rawText.includes(expirationRaw) ? expirationRaw : null;
 }
 
 function dateEntry(text: string, printed: string | null, format: DateFormat): Outcome {
@@ -44,27 +49,30 @@ function dateEntry(text: string, printed: string | null, format: DateFormat): Ou
   if (reading.kind === 'none') return { kind: 'notADate' };
   if (reading.kind === 'invalid') return { kind: 'impossibleDate' };
   if (reading.kind === 'ambiguous') {
-    return { kind: 'ambiguousDate', choices: dateChoices(reading.dates, text) };
+    return { kind: 'ambiguousDate', choices: dateChoices(reading.dates, printed ?? text) };
   }
-  const expirationRaw = printed && couldMean(printed, reading.date) ? printed : text;
+  // The label's own text stays, unless a typed month has to explain why the day is its last.
+  const keepsPrint = printed && (!reading.monthOnly || couldMean(printed, reading.date));
+  const expirationRaw = keepsPrint ? printed : text;
   return { expirationDate: reading.date, expirationRaw };
 }
 
 /** People also type or paste the unit into the quantity's box. */
-function quantityEntry(text: string, unitTyped: boolean): Outcome {
+function quantityEntry(text: string, unitBox: string | undefined): Outcome {
   if (!text) return { quantity: null };
   const [, digits = text, unit] = NUMBER_THEN_UNIT.exec(text) ?? [];
   const sized = (quantity: number) => ({ quantity, ...(unit && { unit: standardUnit(unit) }) });
   const reading = readTypedNumber(digits);
-  if (reading.kind === 'invalid' || (unit && unitTyped)) return { kind: 'notPositive' };
+  if (reading.kind === 'invalid') return { kind: 'notPositive' };
+  if (unit && standardUnit(unit) !== standardUnit(unitBox ?? unit)) return { kind: 'twoUnits' };
   if (reading.kind === 'number') return sized(reading.value);
   const choices = reading.values.map((quantity) => ({ values: sized(quantity) }));
   return { kind: 'ambiguousNumber', choices };
 }
 
 function readEntry(box: ScanField, text: string, sheet: Worksheet, format: DateFormat): Outcome {
-  if (box === 'expirationDate') return dateEntry(text, sheet.values.expirationRaw, format);
-  if (box === 'quantity') return quantityEntry(text, 'unit' in sheet.entries);
+  if (box === 'expirationDate') return dateEntry(text, printedDate(sheet), format);
+  if (box === 'quantity') return quantityEntry(text, sheet.entries.unit);
   return { [box]: (box === 'unit' ? standardUnit(text) : text) || null };
 }
 

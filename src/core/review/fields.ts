@@ -4,6 +4,8 @@ export const REVIEW_FIELDS = SCAN_FIELDS.filter((field) => field !== 'unit');
 
 export const reviewFieldOf = (box: ScanField): ReviewField => (box === 'unit' ? 'quantity' : box);
 
+export const isCode = (field: string) => field === 'catalogNumber' || field === 'lotNumber';
+
 /** A field's value as one text, or null when it is empty. An unresolved date is its print. */
 export function fieldValue(field: ReviewField, values: Partial<ScanValues>): string | null {
   if (field === 'expirationDate') return values.expirationDate ?? values.expirationRaw ?? null;

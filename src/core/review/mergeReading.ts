@@ -1,8 +1,14 @@
+import type { ScanValues } from '../scan';
 import { fieldValue, REVIEW_FIELDS } from './fields';
 import type { KeptReading } from './history';
 import { mergeMetadata } from './metadata';
 import { noteRead, valuesRead } from './readField';
 import type { Worksheet } from './worksheet';
+
+function wouldBlank(values: ScanValues, read: Partial<ScanValues>): boolean {
+  const keys = Object.keys(read) as (keyof ScanValues)[];
+  return keys.some((key) => read[key] === null && values[key] !== null);
+}
 
 /** Replaces what is unconfirmed. It never overwrites the user's work, and never blanks a value. */
 function mergeReading(sheet: Worksheet, { id, reply }: KeptReading): Worksheet {
@@ -13,15 +19,16 @@ function mergeReading(sheet: Worksheet, { id, reply }: KeptReading): Worksheet {
     const read = valuesRead(reply, field);
     const note = noteRead(reply, field);
     const found = fieldValue(field, read) !== null;
+    const offer = { values: read, place: note.place ?? null, doubt: note.doubt };
+    const kept = { ...notes[field], suggestion: found ? offer : undefined };
 
-    if (notes[field].confirmed) {
-      const suggestion = found ? { values: read, place: note.place } : undefined;
-      notes[field] = { ...notes[field], suggestion };
-    } else if (found || fieldValue(field, values) === null) {
+    if (kept.confirmed) {
+      notes[field] = kept;
+    } else if (wouldBlank(values, read)) {
+      notes[field] = { ...kept, doubt: kept.doubt ?? 'goneFromReading' };
+    } else {
       Object.assign(values, read);
       notes[field] = note;
-    } else {
-      notes[field] = { ...notes[field], doubt: notes[field].doubt ?? 'goneFromReading' };
     }
   }
 

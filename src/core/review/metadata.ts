@@ -1,4 +1,5 @@
 import type { MetadataEntry } from '../contract';
+import type { MetadataItem } from '../scan';
 import type { Worksheet, WorksheetItem } from './worksheet';
 
 const entryOf = ({ kind, label, value }: MetadataEntry): MetadataEntry => ({ kind, label, value });
@@ -9,8 +10,20 @@ export function holdsEntry(entries: MetadataEntry[], wanted: MetadataEntry): boo
   return entries.some((entry) => entryKey(entry) === entryKey(wanted));
 }
 
-function holdsLabel(entries: MetadataEntry[], { label }: MetadataEntry): boolean {
-  return entries.some((entry) => entry.label.toLowerCase() === label.toLowerCase());
+/** Whether an entry gives another value for the same thing. Certifications stand side by side. */
+function holdsRival(entries: MetadataEntry[], { kind, label }: MetadataEntry): boolean {
+  const isRival = (entry: MetadataEntry) => entry.label.toLowerCase() === label.toLowerCase();
+  return kind !== 'certification' && entries.some(isRival);
+}
+
+/** Gives its id back to an item that a reading put in both the stored record and the open form. */
+export function withStoredIds(sheet: Worksheet, stored: MetadataItem[]): Worksheet {
+  const unclaimed = stored.filter(({ id }) => !sheet.metadata.some((item) => item.id === id));
+  const metadata = sheet.metadata.map((item) => {
+    const index = item.id ? -1 : unclaimed.findIndex((old) => entryKey(old) === entryKey(item));
+    return index < 0 ? item : { ...item, id: unclaimed.splice(index, 1)[0]?.id };
+  });
+  return { ...sheet, metadata };
 }
 
 /** Puts `entry` in the place of `old`. With no `old` it adds, and with no `entry` it removes. */
@@ -40,10 +53,10 @@ export function mergeMetadata(sheet: Worksheet, read: MetadataEntry[]): Workshee
   const kept = sheet.metadata.flatMap((item): WorksheetItem[] => {
     if (item.standing === 'confirmed') return [item];
     if (holdsEntry(wanted, item)) return [{ ...item, standing: 'read' }];
-    return holdsLabel(fresh, item) ? [] : [{ ...item, standing: 'doubted' }];
+    return holdsRival(fresh, item) ? [] : [{ ...item, standing: 'doubted' }];
   });
   const added = fresh.map((entry): WorksheetItem => {
-    return { ...entry, standing: holdsLabel(confirmed, entry) ? 'doubted' : 'read' };
+    return { ...entry, standing: holdsRival(confirmed, entry) ? 'doubted' : 'read' };
   });
   return [...kept, ...added];
 }

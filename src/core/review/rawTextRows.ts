@@ -1,11 +1,11 @@
 import type { LabelReading, Span } from '../contract';
-import type { ScanValues } from '../scan';
-import { fieldValue, REVIEW_FIELDS } from './fields';
+import type { ReviewField, ScanValues } from '../scan';
+import { fieldValue, isCode, REVIEW_FIELDS } from './fields';
 import { spanOfText } from './rawTextPlaces';
 import { evidenceFor, valuesRead } from './readField';
 
-// A caption's colon or hash ends a word even where no space was read after it.
-const WORD = /[^\s:#：]+[:#：]*|[:#：]+/g;
+// A caption is a word of its own even where no space was read after it: Lot:, Cat#, No., 批号.
+const WORD = /\p{L}{2,}\.(?=\d)|[\u3040-\u9fff]+(?=\w)|[^\s:#：]+[:#：]*|[:#：]+/gu;
 
 function spansOf(pattern: RegExp, text: string, offset: number): Span[] {
   return [...text.matchAll(pattern)].map(({ index, 0: match }) => ({
@@ -29,6 +29,12 @@ export function joinWords(rawText: string, words: Span[]): string {
     return gap + rawText.slice(start, end);
   });
   return parts.join('').trim().replace(/[,;]$/, '');
+}
+
+/** What a field takes from a row when no word is picked: for a code, all but its caption. */
+export function wordsFor(field: ReviewField, rawText: string, words: Span[]): Span[] {
+  const first = words.findIndex(({ start, end }) => /\d/.test(rawText.slice(start, end)));
+  return isCode(field) && first > 0 ? words.slice(first) : words;
 }
 
 /** The parts of a reading's raw text that the given values came from. */

@@ -5,6 +5,15 @@ import { fieldValue } from './fields';
 import { printedExpiry, unresolvedDateNote } from './printedValues';
 import { placeOfRawText, spanOfText } from './rawTextPlaces';
 
+const OF_THE_SAME_PRINT: (Doubt | undefined)[] = [
+  'lookAlike',
+  'faint',
+  'cutOff',
+  'ambiguousNumber',
+  'barcodeDisagrees',
+  'readersDisagree',
+];
+
 function replyFields(field: ReviewField): [ReplyField, ...ReplyField[]] {
   if (field === 'expirationDate') return ['expirationRaw'];
   return field === 'quantity' ? ['quantity', 'unit'] : [field];
@@ -39,11 +48,14 @@ function doubtAbout(reply: LabelReading, field: ReviewField): Doubt | undefined 
 
 /** All that a reading says about a field besides its value. */
 export function noteRead(reply: LabelReading, field: ReviewField): FieldNote {
-  const { place, barcodeAgrees, alternatives = [] } = evidenceFor(reply, field);
+  const { place, barcodeAgrees, doubt, alternatives = [] } = evidenceFor(reply, field);
   const unresolved = unresolvedDateNote(valuesRead(reply, field));
-  const otherReadings = alternatives.map((text): Choice => {
+  const otherReadings = alternatives.flatMap((text): Choice[] => {
+    const values = alternativeValues(field, text);
     const span = spanOfText(reply.rawText, text);
-    return { values: alternativeValues(field, text), place: span && placeOfRawText(reply, span) };
+    const ownPlace = span && placeOfRawText(reply, span);
+    if (Number.isNaN(values.quantity)) return [];
+    return [{ values, place: ownPlace ?? (OF_THE_SAME_PRINT.includes(doubt) ? undefined : null) }];
   });
   return {
     place,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, useColors } from '@/ui/theme';
@@ -23,7 +24,9 @@ export function ActionBar({ actions, hint, aboveTabs, children }: Props) {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <View
+    <KeyboardStickyView
+      enabled={!aboveTabs}
+      offset={{ opened: bottom }}
       style={{
         backgroundColor: colors.surface,
         borderColor: colors.outlineVariant,
@@ -40,7 +43,7 @@ export function ActionBar({ actions, hint, aboveTabs, children }: Props) {
         )}
         <ActionRow actions={actions} />
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

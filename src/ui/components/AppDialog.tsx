@@ -20,7 +20,10 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Shown for as long as it is mounted. It sits above the keyboard and scrolls when it must. */
+/**
+ * Shown for as long as it is mounted, above the keyboard. Give a text box in it a `defaultValue`:
+ * a `value` would reach it through the portal one render late, and make the caret jump.
+ */
 export function AppDialog({ title, body, actions, onDismiss, children }: Props) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();

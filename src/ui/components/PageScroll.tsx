@@ -4,8 +4,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { READABLE_WIDTH, space } from '@/ui/theme';
 
-// Leaves room for the hint or error under the focused field.
-const KEYBOARD_CLEARANCE = 96;
+// Leaves room for the action bar, and for the hint or error under the focused field.
+const KEYBOARD_CLEARANCE = 140;
 
 /** A page's scrolling content, centred at a readable width and kept clear of the keyboard. */
 export function PageScroll(props: ComponentProps<typeof KeyboardAwareScrollView>) {

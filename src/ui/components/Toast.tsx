@@ -1,6 +1,6 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Portal, Snackbar } from 'react-native-paper';
 
 import { corner, READABLE_WIDTH } from '@/ui/theme';
 
@@ -21,17 +21,18 @@ export function ToastHost({ children }: { children: ReactNode }) {
     <ToastContext value={setMessage}>
       {children}
       {message !== null && (
-        <Snackbar
-          key={message}
-          visible
-          duration={SHOWN_MS}
-          elevation={0}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={styles.wrapper}
-          style={styles.toast}
-        >
-          {message}
-        </Snackbar>
+        <Portal key={message}>
+          <Snackbar
+            visible
+            duration={SHOWN_MS}
+            elevation={0}
+            onDismiss={() => setMessage(null)}
+            wrapperStyle={styles.wrapper}
+            style={styles.toast}
+          >
+            {message}
+          </Snackbar>
+        </Portal>
       )}
     </ToastContext>
   );

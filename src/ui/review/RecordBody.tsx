@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { takePrint } from '@/core/review/edits';
 import { REVIEW_FIELDS } from '@/core/review/fields';
 import type { History } from '@/core/review/history';
-import type { ReviewField, ScanRecord } from '@/core/scan';
+import type { ScanRecord } from '@/core/scan';
 import { PageScroll } from '@/ui/components/PageScroll';
 import { READABLE_WIDTH, space } from '@/ui/theme';
 
@@ -17,7 +17,7 @@ import { PhotosRemovedNotice } from './photos/PhotosRemovedNotice';
 import { PhotoViewer, type ViewerTarget } from './photos/PhotoViewer';
 import { RawTextCard } from './rawText/RawTextCard';
 import { SameLotNotice } from './SameLotNotice';
-import type { FieldTargets } from './useFieldTargets';
+import type { FieldTargets, FormPart } from './useFieldTargets';
 import type { ReviewForm } from './useReviewForm';
 
 const SIDE_BY_SIDE_WIDTH = 720;
@@ -37,9 +37,9 @@ export function RecordBody({ record, history, form, targets }: Props) {
   const sideBySide = width >= SIDE_BY_SIDE_WIDTH;
   const outlined = form.activeField ?? form.fieldsToCheck[0];
 
-  function showField(field: ReviewField) {
-    form.setActiveField(field);
-    targets.scrollTo(field);
+  function showPart(part: FormPart) {
+    if (part !== 'metadata') form.setActiveField(part);
+    targets.scrollTo(part);
   }
 
   const gallery = images.length > 0 && (
@@ -64,7 +64,7 @@ export function RecordBody({ record, history, form, targets }: Props) {
           >
             {!sideBySide && gallery}
             {record.photosRemovedAt && <PhotosRemovedNotice removedAt={record.photosRemovedAt} />}
-            <CheckSummary form={form} onShow={showField} />
+            <CheckSummary form={form} onShow={showPart} />
             <SameLotNotice scanId={record.id} values={form.values} />
             {REVIEW_FIELDS.map((field) => (
               <FieldEditor
@@ -76,7 +76,9 @@ export function RecordBody({ record, history, form, targets }: Props) {
                 onShowPlace={(place) => setViewed({ index: place.image, place })}
               />
             ))}
-            <MetadataCard form={form} />
+            <View ref={(view) => targets.attachView('metadata', view)} collapsable={false}>
+              <MetadataCard form={form} />
+            </View>
             {reply && (
               <RawTextCard
                 key={form.sheet.readingId}
@@ -85,7 +87,7 @@ export function RecordBody({ record, history, form, targets }: Props) {
                 images={images}
                 onTake={(field, text, place) => {
                   form.edit((sheet) => takePrint(sheet, field, text, place));
-                  showField(field);
+                  showPart(field);
                 }}
               />
             )}

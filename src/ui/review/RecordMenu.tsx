@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Menu } from 'react-native-paper';
 
 import { photoShortfall } from '@/core/photoRules';
 import type { ScanRecord } from '@/core/scan';
@@ -9,27 +7,22 @@ import { useDeleteScans } from '@/hooks/deletion';
 import { useExtraction, useExtractionBlock } from '@/hooks/extraction';
 import { commonText } from '@/i18n/common';
 import { reviewText } from '@/i18n/review';
+import type { Action } from '@/ui/components/ActionButton';
 import { AppDialog } from '@/ui/components/AppDialog';
-import { IconAction } from '@/ui/components/IconAction';
 import { StorageFaultNotice } from '@/ui/components/Notice';
+import { OverflowMenu } from '@/ui/components/OverflowMenu';
 import { leaveScreen } from '@/ui/components/Page';
 import { useToast } from '@/ui/components/Toast';
-import { corner, useColors } from '@/ui/theme';
 
 import { changePhotos } from './ReadingNotice';
 
 export function RecordMenu({ record, onDeleted }: { record: ScanRecord; onDeleted(): void }) {
-  const colors = useColors();
   const toast = useToast();
-  const [shown, setShown] = useState<'menu' | 'deletion' | null>(null);
+  const [askingToDelete, setAskingToDelete] = useState(false);
   const extraction = useExtraction(record.id);
   const block = useExtractionBlock();
   const deletion = useDeleteScans();
-  const hide = () => setShown(null);
-  const afterHiding = (act: () => void) => () => {
-    hide();
-    act();
-  };
+  const hide = () => setAskingToDelete(false);
 
   function deleteScan() {
     deletion.mutate([record.id], {
@@ -41,55 +34,28 @@ export function RecordMenu({ record, onDeleted }: { record: ScanRecord; onDelete
     });
   }
 
-  const isUnread = awaitsExtraction(record.status);
-  const canBeRead = block !== 'noRelay' && photoShortfall(record.mode, record.images.length) === 0;
-  const opener = (
-    <IconAction
-      icon="dots-vertical"
-      label={reviewText.menu.open}
-      onPress={() => setShown('menu')}
-    />
-  );
+  const actions: Action[] = [];
+  if (awaitsExtraction(record.status)) {
+    const onPress = () => changePhotos(record.id);
+    actions.push({ label: reviewText.menu.changePhotos, icon: 'image-edit-outline', onPress });
+  } else if (block !== 'noRelay' && photoShortfall(record.mode, record.images.length) === 0) {
+    actions.push({
+      label: block ? reviewText.menu.reExtractOffline : reviewText.menu.reExtract,
+      icon: 'line-scan',
+      disabled: block !== null || extraction.running,
+      onPress: extraction.start,
+    });
+  }
+  actions.push({
+    label: commonText.delete,
+    icon: 'trash-can-outline',
+    onPress: () => setAskingToDelete(true),
+  });
 
   return (
     <>
-      {/* Mounted only while open: a hidden Menu starts by closing, and swallows an early tap. */}
-      {shown !== 'menu' ? (
-        opener
-      ) : (
-        <Menu
-          visible
-          onDismiss={hide}
-          mode="flat"
-          anchorPosition="bottom"
-          anchor={opener}
-          contentStyle={[styles.menu, { borderColor: colors.outline }]}
-        >
-          <View role="menu">
-            {isUnread && (
-              <Menu.Item
-                leadingIcon="image-edit-outline"
-                title={reviewText.menu.changePhotos}
-                onPress={afterHiding(() => changePhotos(record.id))}
-              />
-            )}
-            {!isUnread && canBeRead && (
-              <Menu.Item
-                leadingIcon="line-scan"
-                title={block ? reviewText.menu.reExtractOffline : reviewText.menu.reExtract}
-                disabled={block !== null || extraction.running}
-                onPress={afterHiding(extraction.start)}
-              />
-            )}
-            <Menu.Item
-              leadingIcon="trash-can-outline"
-              title={commonText.delete}
-              onPress={() => setShown('deletion')}
-            />
-          </View>
-        </Menu>
-      )}
-      {shown === 'deletion' && (
+      <OverflowMenu actions={actions} />
+      {askingToDelete && (
         <AppDialog
           title={reviewText.deletion.title}
           body={reviewText.deletion.body}
@@ -110,5 +76,3 @@ export function RecordMenu({ record, onDeleted }: { record: ScanRecord; onDelete
     </>
   );
 }
-
-const styles = StyleSheet.create({ menu: { borderRadius: corner.control, borderWidth: 1 } });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { formatMoment } from '@/core/dateDisplay';
 import type { ScanValues } from '@/core/scan';
@@ -11,7 +11,16 @@ export function SameLotNotice({ scanId, values }: { scanId: string; values: Scan
   const text = reviewText.sameLot;
   const { dateFormat } = useSettings();
   const other = useSameLot(scanId, values);
+  const navigation = useNavigation();
   if (!other) return null;
+
+  // Goes back to a record that is open already: two forms of one record would overwrite each other.
+  function open(id: string) {
+    const routes = [...(navigation.getState()?.routes ?? [])].reverse();
+    const depth = routes.findIndex(({ params = {} }) => 'id' in params && params.id === id);
+    if (depth > 0) router.dismiss(depth);
+    else router.push(`/scan/${id}`);
+  }
 
   return (
     <Notice
@@ -22,8 +31,7 @@ export function SameLotNotice({ scanId, values }: { scanId: string; values: Scan
       action={{
         label: text.open,
         spokenLabel: text.openSpoken,
-        // Two open forms of one record would overwrite each other.
-        onPress: () => router.push(`/scan/${other.id}`, { dangerouslySingular: true }),
+        onPress: () => open(other.id),
       }}
     />
   );

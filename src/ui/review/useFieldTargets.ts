@@ -4,14 +4,16 @@ import type { ScrollView, TextInput, View } from 'react-native';
 import { SCAN_FIELDS, type ReviewField, type ScanField } from '@/core/scan';
 import { space } from '@/ui/theme';
 
+export type FormPart = ReviewField | 'metadata';
+
 function createTargets() {
   let scroller: ScrollView | null = null;
-  const views = new Map<ReviewField | 'content', View | null>();
+  const views = new Map<FormPart | 'content', View | null>();
   const boxes = new Map<ScanField, TextInput | null>();
 
   return {
     attachScroller: (view: ScrollView | null) => void (scroller = view),
-    attachView: (name: ReviewField | 'content', view: View | null) => void views.set(name, view),
+    attachView: (name: FormPart | 'content', view: View | null) => void views.set(name, view),
     attachBox: (box: ScanField, input: TextInput | null) => void boxes.set(box, input),
 
     focusAfter(box: ScanField) {
@@ -19,11 +21,11 @@ function createTargets() {
       if (next) boxes.get(next)?.focus();
     },
 
-    scrollTo(field: ReviewField) {
+    scrollTo(part: FormPart) {
       const content = views.get('content');
       if (!content) return;
       views
-        .get(field)
+        .get(part)
         ?.measureLayout(content, (_, top) => scroller?.scrollTo({ y: top + space.sm }));
     },
   };

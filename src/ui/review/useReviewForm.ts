@@ -29,7 +29,9 @@ export function useReviewForm(record: ScanRecord, readings: KeptReading[]) {
     const { doubt, suggestion } = sheet.notes[field];
     const value = fieldValue(field, values);
     if (doubt) return value === null ? 'missing' : 'doubtful';
-    return suggestion && fieldValue(field, suggestion.values) !== value ? 'suggested' : null;
+    // The same unresolved print, read again, says nothing against the day that the user chose.
+    const known = [value, field === 'expirationDate' && values.expirationRaw];
+    return suggestion && !known.includes(fieldValue(field, suggestion.values)) ? 'suggested' : null;
   }
 
   return {

@@ -13,6 +13,7 @@ test.each([
   ['unit', 'Drums', { unit: 'Drums' }],
   ['expirationDate', 'feb 2028', { expirationDate: '2028-02-29', expirationRaw: 'feb 2028' }],
   ['expirationDate', '31.3.2026', { expirationDate: '2026-03-31', expirationRaw: '2026-03' }],
+  ['expirationDate', '2027-05-01', { expirationDate: '2027-05-01', expirationRaw: '2026-03' }],
   ['expirationDate', '', { expirationDate: null, expirationRaw: null }],
 ])('%s typed as "%s" is stored as %j', (box, text, values) => {
   expect(typed(box, text).values).toMatchObject(values);
@@ -25,6 +26,7 @@ test.each([
   ['quantity', 'half', 'notPositive'],
   ['quantity', '1,250', 'ambiguousNumber'],
   ['expirationDate', '2026-02-30', 'impossibleDate'],
+  ['expirationDate', '31/02/26', 'ambiguousDate'],
   ['expirationDate', 'soon', 'notADate'],
   ['expirationDate', '03/04/2026', 'ambiguousDate'],
 ])('%s typed as "%s" is held back as %s', (box, text, kind) => {

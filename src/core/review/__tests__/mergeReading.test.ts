@@ -14,6 +14,8 @@ test('a null field is marked even when the reader forgets to list it', () => {
 
 test.each([
   ['03/04/26', ['2026-04-03', '2026-03-04', '2003-04-26']],
+  ['31/06/27', ['2031-06-27']],
+  ['31 APR 26', ['2031-04-26']],
   ['see CoA', []],
   ['2026-02-30', []],
 ])('the printed expiry %s gives no date until the user settles it', (expirationRaw, dates) => {
@@ -77,4 +79,43 @@ test('metadata follows the rules of the fields, and what was removed stays out',
   sheet = reread(sheet, { metadata: [item('CAS', 'e'), item('Storage', 'f'), item('Junk', 'd')] });
 
   expect(standings(sheet)).toEqual(['mine confirmed', 'c doubted', 'e doubted', 'f read']);
+});
+
+test('a reading with half a size or half a date blanks nothing', () => {
+  const sheet = reread(sheetRead(), { quantity: null, expirationRaw: '2026-0' });
+
+  expect(sheet.values).toMatchObject({ quantity: 500, unit: 'g', expirationDate: '2026-03-31' });
+  expect(sheet.notes.quantity.doubt).toBe('goneFromReading');
+});
+
+test('a suggestion carries the doubt of its own reading', () => {
+  const cutOff = {
+    lotNumber: 'SLC',
+    uncertain: ['lotNumber'],
+    evidence: { lotNumber: { doubt: 'cutOff' } },
+  };
+
+  expect(reread(confirmUnmarked(sheetRead()), cutOff).notes.lotNumber.suggestion.doubt).toBe(
+    'cutOff',
+  );
+});
+
+test.each([
+  ['lookAlike', 'the old crop'],
+  ['severalCandidates', undefined],
+])('taking the other reading of a %s value leaves its place as %s', (doubt, place) => {
+  const evidence = { lotNumber: { doubt, place: 'the old crop', alternatives: ['X1'] } };
+  const sheet = sheetRead({ uncertain: ['lotNumber'], evidence });
+
+  expect(
+    choose(sheet, 'lotNumber', sheet.notes.lotNumber.alternatives[0]).notes.lotNumber.place,
+  ).toBe(place);
+});
+
+test('changing the unit does not settle a number with two meanings', () => {
+  const evidence = { quantity: { doubt: 'ambiguousNumber', alternatives: ['1.25 g', '5OO g'] } };
+  const { notes } = typeEntry(sheetRead({ uncertain: ['quantity'], evidence }), 'unit', 'mg');
+
+  expect(notes.quantity.doubt).toBe('ambiguousNumber');
+  expect(notes.quantity.alternatives).toEqual([{ values: { quantity: 1.25, unit: 'g' } }]);
 });

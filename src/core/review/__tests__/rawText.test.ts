@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { placeOfRawText } from '../rawTextPlaces';
-import { joinWords, piecesOf, rowsOf, sourceSpans, wordsOf } from '../rawTextRows';
+import { joinWords, piecesOf, rowsOf, sourceSpans, wordsFor, wordsOf } from '../rawTextRows';
 import { replyWith, sheetRead } from './sheets';
 
 const texts = (text, spans) => spans.map(({ start, end }) => text.slice(start, end));
@@ -58,3 +58,12 @@ test('a word is placed along its line', () => {
     ],
   });
 });
+
+test.each(['Lot: A2301 7', 'Batch No. A2301 7', '批号A2301 7', 'A2301 7'])(
+  'the line "%s" gives its lot without the caption',
+  (line) => {
+    expect(joinWords(line, wordsFor('lotNumber', line, wordsOf(line, rowsOf(line)[0])))).toBe(
+      'A2301 7',
+    );
+  },
+);

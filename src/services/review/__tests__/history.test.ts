@@ -62,3 +62,15 @@ test.each(['readings', 'changes'])('the database refuses to rewrite %s', async (
 
   await expect(bench.sql(`UPDATE ${table} SET createdAt = ''`)).rejects.toThrow('cannot be edited');
 });
+
+test('an item that a re-extract finds during an edit is logged once', async () => {
+  const bench = await benchAfterReading();
+  await bench.edit((sheet) => typeEntry(sheet, 'lotNumber', '0012'));
+  await bench.extract();
+  await bench.answer(
+    replyWith({ metadata: [{ kind: 'other', label: 'CAS', value: '7647-14-5' }] }),
+  );
+  await bench.save();
+
+  expect((await changesOf(bench)).filter(([, subject]) => subject === 'metadata')).toHaveLength(1);
+});

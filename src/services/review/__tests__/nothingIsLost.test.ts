@@ -78,11 +78,11 @@ function stepsOn(bench, owed) {
       owed.record = { ...structuredClone(owed.form), saved: true };
     },
     answer: endingRequest(async (answer) => {
-      const before = byField((await bench.form()).values);
+      const { values: before } = await bench.form();
       await bench.answer(answer);
       if (owed.waiting) owed.readings.push(answer);
-      const after = byField((await bench.form()).values);
-      expect(REVIEW_FIELDS.filter((field) => before[field] && !after[field])).toEqual([]);
+      const { values: after } = await bench.form();
+      expect(Object.keys(before).filter((key) => before[key] && !after[key])).toEqual([]);
     }),
     fail: endingRequest(bench.fail),
     cancel: endingRequest(bench.cancel),

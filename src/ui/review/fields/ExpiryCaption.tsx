@@ -1,27 +1,24 @@
 import { spellDay } from '@/core/dateDisplay';
 import { readPrintedDate } from '@/core/expiry';
+import { couldMean } from '@/core/review/entries';
 import { fieldText } from '@/i18n/review';
 import { MutedText } from '@/ui/components/Typography';
 
 import type { ReviewForm } from '../useReviewForm';
 
-function meaningOf(text: string, date: string): string {
+function captionOf(text: string, date: string | null, isPrinted: boolean): string {
+  const source = isPrinted ? fieldText.printed(text) : fieldText.entered(text);
+  if (!date) return `${source}.`;
+  if (isPrinted && !couldMean(text, date)) return fieldText.corrected(text, spellDay(date));
   const reading = readPrintedDate(text);
   const monthOnly = reading.kind === 'date' && reading.monthOnly;
-  return monthOnly ? fieldText.monthEnd(spellDay(date)) : spellDay(date);
+  return `${source}: ${monthOnly ? fieldText.monthEnd(spellDay(date)) : spellDay(date)}.`;
 }
 
 /** The date's original text, and in words the day that it was taken for. */
-export function ExpiryCaption({ form }: { form: ReviewForm }) {
-  const { expirationRaw, expirationDate } = form.values;
-  if (!expirationRaw) return null;
-  const printed =
-    expirationRaw === form.reply?.expirationRaw || form.sheet.rawText.includes(expirationRaw);
-  const source = printed ? fieldText.printed(expirationRaw) : fieldText.entered(expirationRaw);
-
-  return (
-    <MutedText variant="bodySmall">
-      {expirationDate ? `${source}: ${meaningOf(expirationRaw, expirationDate)}.` : `${source}.`}
-    </MutedText>
-  );
+export function ExpiryCaption({ form: { values, reply } }: { form: ReviewForm }) {
+  const { expirationRaw: text, expirationDate } = values;
+  if (!text) return null;
+  const isPrinted = !!reply && (text === reply.expirationRaw || reply.rawText.includes(text));
+  return <MutedText variant="bodySmall">{captionOf(text, expirationDate, isPrinted)}</MutedText>;
 }

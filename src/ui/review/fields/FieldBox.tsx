@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { typeEntry } from '@/core/review/edits';
-import { reviewFieldOf } from '@/core/review/fields';
+import { isCode, reviewFieldOf } from '@/core/review/fields';
 import type { ScanField } from '@/core/scan';
 import { fieldNames } from '@/i18n/common';
 import { TextBox } from '@/ui/components/TextBox';
@@ -10,7 +10,6 @@ import { space } from '@/ui/theme';
 
 import type { FieldTargets } from '../useFieldTargets';
 import type { ReviewForm } from '../useReviewForm';
-import { isCode } from './FieldValueText';
 
 export const UNIT_BOX_WIDTH = 96;
 

@@ -46,8 +46,8 @@ export function FieldProblem({ field, form }: Props) {
 }
 
 function reasonFor({ field, form }: Props): string {
-  const { doubt, alternatives: [other] = [] } = form.sheet.notes[field];
-  if (!doubt) return fieldText.suggestion;
+  const { doubt, suggestion, alternatives: [other] = [] } = form.sheet.notes[field];
+  if (!doubt) return fieldText.suggestion(suggestion?.doubt);
   if (doubt !== 'lookAlike' || !other || field === 'expirationDate') return doubtText[doubt];
   return lookAlikeText(fieldValue(field, form.values) ?? '', fieldValue(field, other.values) ?? '');
 }

@@ -1,7 +1,6 @@
+import { isCode } from '@/core/review/fields';
 import type { ScanField } from '@/core/scan';
 import { Code } from '@/ui/components/Typography';
-
-export const isCode = (field: ScanField) => field === 'catalogNumber' || field === 'lotNumber';
 
 /** A field's value within a line of text. */
 export function FieldValueText({ field, value }: { field: ScanField; value: string }) {

@@ -13,7 +13,9 @@ export function UnitPills({ form }: { form: ReviewForm }) {
           key={unit}
           role="radio"
           checked={unit === form.values.unit}
-          onPress={() => form.edit((sheet) => typeEntry(sheet, 'unit', unit))}
+          onPress={() =>
+            unit !== form.values.unit && form.edit((sheet) => typeEntry(sheet, 'unit', unit))
+          }
         >
           {unit}
         </Pill>

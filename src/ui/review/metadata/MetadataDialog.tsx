@@ -52,7 +52,7 @@ export function MetadataDialog({ item, onPut, onDismiss }: Props) {
             <Eyebrow>{metadataText[part]}</Eyebrow>
             <TextBox
               label={metadataText[part]}
-              value={entry[part]}
+              defaultValue={item?.[part]}
               error={isMissing}
               onChangeText={(text) => setEdited({ ...entry, [part]: text })}
             />

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LabelReading, Place } from '@/core/contract';
+import type { LabelReading, Place, Span } from '@/core/contract';
 import { placeFrame } from '@/core/photoFrame';
 import { REVIEW_FIELDS } from '@/core/review/fields';
 import { printedValues } from '@/core/review/printedValues';
 import { placeOfRawText } from '@/core/review/rawTextPlaces';
-import { joinWords, rowsOf, wordsOf } from '@/core/review/rawTextRows';
+import { joinWords, rowsOf, wordsFor, wordsOf } from '@/core/review/rawTextRows';
 import type { ReviewField, ScanImage } from '@/core/scan';
 import { commonText, fieldNames } from '@/i18n/common';
 import { rawTextText } from '@/i18n/review';
@@ -43,11 +43,12 @@ export function LineDialog({ reply, images, index, onMove, onTake }: Props) {
 
   const words = wordsOf(rawText, row);
   const picked = words.filter(({ start }) => pickedStarts.includes(start));
-  const text = joinWords(rawText, picked.length > 0 ? picked : words);
-  const place = placeOfRawText(reply, {
-    start: picked[0]?.start ?? row.start,
-    end: picked.at(-1)?.end ?? row.end,
-  });
+  const wordsTaken = (field: ReviewField) =>
+    picked.length > 0 ? picked : wordsFor(field, rawText, words);
+  const textFor = (field: ReviewField) => joinWords(rawText, wordsTaken(field));
+  const placeOf = (some: Span[]) =>
+    placeOfRawText(reply, { start: some[0]?.start ?? row.start, end: some.at(-1)?.end ?? row.end });
+  const place = placeOf(picked);
   const image = place && images[place.image];
 
   function toggle(start: number) {
@@ -56,7 +57,7 @@ export function LineDialog({ reply, images, index, onMove, onTake }: Props) {
   }
   function take(field: ReviewField) {
     onMove(null);
-    onTake(field, text, place);
+    onTake(field, textFor(field), placeOf(wordsTaken(field)));
   }
   const move = (label: string, to: number): Action => {
     return { label, kind: 'link', disabled: !rows[to], onPress: () => onMove(to) };
@@ -99,15 +100,17 @@ export function LineDialog({ reply, images, index, onMove, onTake }: Props) {
       </PillRow>
       <Eyebrow>{rawTextText.useFor}</Eyebrow>
       <PillRow>
-        {REVIEW_FIELDS.filter((field) => printedValues(field, text).length > 0).map((field) => (
-          <Pill
-            key={field}
-            spokenLabel={rawTextText.spokenUse(fieldNames[field])}
-            onPress={() => take(field)}
-          >
-            {fieldNames[field]}
-          </Pill>
-        ))}
+        {REVIEW_FIELDS.filter((field) => printedValues(field, textFor(field)).length > 0).map(
+          (field) => (
+            <Pill
+              key={field}
+              spokenLabel={rawTextText.spokenUse(fieldNames[field])}
+              onPress={() => take(field)}
+            >
+              {fieldNames[field]}
+            </Pill>
+          ),
+        )}
       </PillRow>
     </AppDialog>
   );

@@ -43,6 +43,8 @@ export function RawTextCard({ reply, values, images, onTake }: Props) {
             role="button"
             selectable
             onPress={() => setOpenRow(index)}
+            // Without a handler, the long press that selects text would also count as a tap.
+            onLongPress={() => {}}
             style={[styles.row, index > 0 && rule]}
           >
             {piecesOf(row, marks).map(({ start, end, marked }) => (
