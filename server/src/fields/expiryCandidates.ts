@@ -17,7 +17,7 @@ const WEIGHTS = {
   /** Of two dates marked only by symbols, the later is the expiry and the earlier the making. */
   laterOfTwo: 1.5,
   earlierOfTwo: -2.5,
-  notInCalendar: -1.5,
+  implausible: -2,
   garbled: -2,
   remote: -5,
 };
@@ -74,7 +74,8 @@ export function expiryCandidates(label: Label, claims: BarcodeClaim[]): Candidat
   const hasFullYear = (date: PrintedDate) => /(?:19|20)\d\d|\p{L}{3}/u.test(date.text);
   const days = dates
     .filter((date) => hasFullYear(date) && date.line.remoteness < 0.5)
-    .flatMap((date) => dayOf(date) ?? []);
+    .flatMap((date) => dayOf(date) ?? [])
+    .filter((day) => day < LATEST_PLAUSIBLE_DAY);
 
   return dates.map((date) => {
     const [value, day] = [date.text, dayOf(date)];
@@ -90,7 +91,7 @@ export function expiryCandidates(label: Label, claims: BarcodeClaim[]): Candidat
       ),
       laterOfTwo: days.some((other) => day && other < day),
       earlierOfTwo: days.some((other) => day && other > day),
-      notInCalendar: !day,
+      implausible: !day || day > LATEST_PLAUSIBLE_DAY,
       garbled: ramp(clarityOf(date), 0.9, 0.6),
       remote: date.line.remoteness,
     });

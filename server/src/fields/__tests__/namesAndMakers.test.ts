@@ -34,6 +34,11 @@ test('mends look-alike letters in the name and never in the raw text', () => {
   assert.equal(nameIn('^S0DIUM HYDROXDE'), 'SODIUM HYDROXIDE');
 });
 
+test('doubts an oxidation state whose strokes were read as letters', () => {
+  const { doubt, alternatives } = read('^Cerium(ll) nitrate').evidence.reagentName;
+  assert.deepEqual([doubt, alternatives], ['lookAlike', ['Cerium(III) nitrate']]);
+});
+
 test('never mends one substance into another', () => {
   for (const name of [
     'Inulin',

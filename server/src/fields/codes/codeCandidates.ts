@@ -23,7 +23,8 @@ const charactersIn = (text: string) => text.replace(/[^A-Z\d]/gi, '').length;
 function fromCaptions(kind: CodeKind, code: PrintedCode, label: Label) {
   const { caption } = captionsOn(label, code, [kind]);
   const either = captionsOn(label, code, [kind, WEAK_CAPTIONS[kind]]);
-  const followsHash = kind === 'catalog' && /# ?$/.test(code.line.text.slice(0, code.start));
+  const followsHash =
+    kind === 'catalog' && /(?<!\p{L} ?)# ?$/u.test(code.line.text.slice(0, code.start));
   return {
     caption,
     weakCaption: Math.max(either.caption, Number(followsHash)) - caption,
@@ -66,7 +67,7 @@ function fromPosition(code: PrintedCode, codes: PrintedCode[], { lines }: Label)
     afterCode: nearby.some((other) => comesBefore(other) && isBareCode(other)),
     seenAgain: digitsIn(code.text) > 3 && wholeSightings(code).length > 1,
     garbled: ramp(clarityOf(code), 0.92, 0.6),
-    remote: remoteness,
+    remote: ramp(remoteness, 0.1, 1),
   };
 }
 

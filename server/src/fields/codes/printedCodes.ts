@@ -4,6 +4,7 @@ import { findPrintedSizes } from '@/core/quantity';
 import { NOT_A_CODE, NUMBERS_IN_CONTEXT } from '../../knowledge/decoys';
 import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
+import { listedWord } from '../wording/lexicon';
 import { blanked, covers, overlaps, spansOf } from '../wording/spans';
 
 /** A run of print that has the form of a code. */
@@ -23,6 +24,8 @@ const TOKEN =
 /** No container holds 230714 grams: "230714G" is a code. */
 const ODD_AMOUNT = /^\d{2,}[1-9]\d[A-Z]+$|^\d{3,}[1-9][A-Z]+$/;
 const MOST_GROUPS = 4;
+
+const spellsWord = (text: string) => text.match(/[A-Z]{5,}/g)?.some(listedWord) ?? false;
 
 function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
   // A letter pair such as "BN" or "UN" may be a caption or the start of a code.
@@ -61,7 +64,9 @@ function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
         ...span,
         text: text.replace(/ ?- ?/g, '-'),
         isDecoy:
-          NOT_A_CODE.some((form) => form.test(text)) || others.some((o) => overlaps(o, span)),
+          spellsWord(text) ||
+          NOT_A_CODE.some((form) => form.test(text)) ||
+          others.some((o) => overlaps(o, span)),
         isDate: dates.some((date) => covers(date, span) || (extra > 0 && overlaps(date, span))),
         isPartial:
           (adjoin(first - 1) && isDigitGroup(first - 1)) ||

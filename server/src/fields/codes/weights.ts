@@ -19,7 +19,7 @@ const EITHER_CODE = {
   smallLetters: -1.5,
   amongWords: -2,
   garbled: -1.5,
-  remote: -5,
+  remote: -6.5,
 };
 
 /** With no caption, a catalog number is prominent, and a lot follows it or stands by the dates. */

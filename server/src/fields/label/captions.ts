@@ -56,8 +56,9 @@ function damagedCaptions(line: LabelLine, listed: Caption[]): Caption[] {
   );
   return spansOf(CAPTION_PLACE, rest).flatMap((span) => {
     const word = textOf({ line, ...span });
-    const [kind] = NO_CAPTION.test(word) ? [] : nearestTo(commonest, bonesOf(word), 1);
-    return kind ? { line, ...span, kind, certainty: CERTAINTY.damaged } : [];
+    // "Cot" may be "Lot" or "Cat": the value's own evidence decides.
+    const kinds = NO_CAPTION.test(word) ? [] : nearestTo(commonest, bonesOf(word), 1);
+    return kinds.map((kind) => ({ line, ...span, kind, certainty: CERTAINTY.damaged }));
   });
 }
 

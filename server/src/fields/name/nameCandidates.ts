@@ -97,8 +97,11 @@ export function nameCandidates(label: Label, taken: Excerpt[]): Candidate[] {
       remote: first.line.remoteness,
     });
     const clearWords = name.flatMap((piece) => piece.clearWords);
-    // The name as it was read, and without its last line in case that is not part of it.
-    const alternatives = [text, mendedName(joined(name.slice(0, -1)), clearWords)].filter(
+    // The name unmended or with a stroke more, and without a last line that may not belong.
+    const asRead = text.replace(/\([Il1]{2}\)/, (numeral) =>
+      numeral === '(II)' ? numeral : '(III)',
+    );
+    const alternatives = [asRead, mendedName(joined(name.slice(0, -1)), clearWords)].filter(
       (other) => other && !isUnfinished(other),
     );
     return {

@@ -26,6 +26,8 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
       });
   const lostItsStart = ({ line, start }: Piece) => /^[,.-]$/.test(line.text.slice(0, start));
 
+  // Strokes read as letters are easily miscounted, and iron(II) is not iron(III).
+  if (/\(I*[l1i][Il1i]*\)/.test(joined(name))) return 'lookAlike';
   if (
     words.some(({ text, known }) => known?.isGuess && known.spelling !== text) ||
     name.some(isHardToRead)
@@ -33,6 +35,7 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
     return 'faint';
   if (
     isUnfinished(joined(name)) ||
+    / [a-z]{1,2}$/.test(joined(name)) ||
     name.some((piece) => lostItsStart(piece) || (!isVouched(piece) && mayBeCutOff(label, piece)))
   )
     return 'cutOff';
