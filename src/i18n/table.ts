@@ -2,6 +2,7 @@ export const tableText = {
   label: 'Records',
   rowHint: 'Opens the record',
   doubtful: 'To check',
+  asPrinted: (print: string) => `“${print}”`,
   blank: '–',
   empty: {
     title: 'Nothing in the table yet',

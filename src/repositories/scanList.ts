@@ -11,7 +11,9 @@ type ListedColumns = Omit<ListedScan, 'uncertainFields'> & { uncertainFields: st
 const NEWEST_FIRST = 'ORDER BY createdAt DESC, id DESC';
 const LISTED_COLUMNS = `${SCAN_COLUMNS.map(({ key }) => key).join(', ')}, errorMessage, rawText,
   (SELECT thumbnailUri FROM scan_images WHERE scanId = scans.id ORDER BY "order") AS thumbnailUri,
-  (SELECT count(*) FROM scan_images WHERE scanId = scans.id) AS photoCount`;
+  (SELECT count(*) FROM scan_images WHERE scanId = scans.id) AS photoCount,
+  (SELECT count(*) FROM metadata_items WHERE scanId = scans.id AND standing = 'doubted')
+    AS doubtedMetadataCount`;
 
 function matching(search: string) {
   const terms = termsOf(search);

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
+import { countToCheck } from '@/core/listedScan';
 import { memoryConnection } from '@/db/__tests__/memoryConnection';
 import { migrate } from '@/db/migrate';
 
+import { replaceMetadata } from '../metadata';
 import { countMatches, listMatchingIds, listScans } from '../scanList';
 import { findRecord, insertDraft, updateScan } from '../scans';
 
@@ -120,6 +122,18 @@ test('pages run newest first and miss nothing, even among scans of one instant',
 
   expect([...first, ...second].map(({ id }) => id)).toEqual(['0', 'd', 'c', 'b', 'a']);
   expect(await listMatchingIds(sql, 'acetone')).toEqual(['0', 'd', 'c', 'b', 'a']);
+});
+
+test('doubtful values are counted one by one, doubted metadata once and empty fields never', async () => {
+  await store('marked', { lotNumber: 'K77', uncertainFields: ['lotNumber', 'manufacturer'] });
+  const item = { kind: 'other', label: 'CAS', value: '57-13-6', standing: 'doubted' };
+  await replaceMetadata(
+    sql,
+    'marked',
+    ['1', '2'].map((id) => ({ ...item, id })),
+  );
+
+  expect((await listScans(sql, '', 1, null)).map(countToCheck)).toEqual([2]);
 });
 
 test('a search walks the age index and sorts nothing', async () => {

@@ -3,8 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { formatDay } from '@/core/dateDisplay';
 import type { DateFormat } from '@/core/expiry';
-import { hasRecord, type ListedScan } from '@/core/listedScan';
-import { doubtfulFields } from '@/core/review/fields';
+import { countToCheck, hasRecord, type ListedScan } from '@/core/listedScan';
 import type { Term } from '@/core/search/terms';
 import { commonText } from '@/i18n/common';
 import { scansText } from '@/i18n/scans';
@@ -40,7 +39,7 @@ function Title({ scan }: Pick<Props, 'scan'>) {
 
 export function ScanSummary({ scan, terms, dateFormat }: Props) {
   const { lotNumber, expirationDate } = scan;
-  const doubts = doubtfulFields(scan).length;
+  const doubts = countToCheck(scan);
 
   return (
     <View style={styles.summary}>

@@ -60,12 +60,7 @@ function TypedConfirmation({ onDismiss }: { onDismiss(): void }) {
       ]}
     >
       <Text variant="titleSmall">{text.prompt}</Text>
-      <TextBox
-        label={text.prompt}
-        autoCapitalize="characters"
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <TextBox label={text.prompt} autoCapitalize="characters" onChangeText={setTyped} />
       <StorageFaultNotice title={text.failed} error={error} />
     </AppDialog>
   );

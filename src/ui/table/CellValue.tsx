@@ -18,10 +18,18 @@ interface Props {
 
 function textOf({ scan, column, dateFormat }: Props): string | null {
   const value = scan[column.key]?.toString();
-  // A date that is not resolved yet shows as it was printed.
-  if (!value) return column.key === 'expirationDate' ? scan.expirationRaw : null;
+  if (!value) return null;
   if (column.kind === 'day') return formatDay(value, dateFormat);
   return column.kind === 'moment' ? formatMoment(value, dateFormat) : value;
+}
+
+function standInText({ scan, column }: Props): string {
+  if (column.key === 'reagentName' && !hasRecord(scan)) return scansText.row.notRead;
+  // Quoted, so that an unresolved print is not read as a date in the chosen format.
+  if (column.key === 'expirationDate' && scan.expirationRaw) {
+    return tableText.asPrinted(scan.expirationRaw);
+  }
+  return tableText.blank;
 }
 
 export function CellValue(props: Props) {
@@ -29,10 +37,7 @@ export function CellValue(props: Props) {
   if (column.key === 'status') return <StatusBadge status={scan.status} />;
 
   const text = textOf(props);
-  if (!text) {
-    const unread = column.key === 'reagentName' && !hasRecord(scan);
-    return <MutedText>{unread ? scansText.row.notRead : tableText.blank}</MutedText>;
-  }
+  if (!text) return <MutedText style={styles.value}>{standInText(props)}</MutedText>;
 
   // Only prose is cut short: a part of a code would pass for the whole.
   const value = (
