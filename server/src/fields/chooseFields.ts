@@ -13,7 +13,7 @@ import { nameCandidates } from './name/nameCandidates';
 import { settle } from './settle';
 import { sizeCandidates } from './size/sizeCandidates';
 
-export interface ChosenFields {
+interface ChosenFields {
   fields: Record<Field, Candidate | undefined>;
   size?: PrintedSize;
 }

@@ -33,7 +33,7 @@ export function surveyLabel(transcript: Transcript): Label {
   const lines = layOut(transcript);
   const captions = lines.flatMap(findCaptions);
   const wording = lines.flatMap(wordingIn);
-  return { ...transcript, lines, captions, wording, slots: findSlots(lines, captions) };
+  return { ...transcript, lines, captions, wording, slots: findSlots({ lines, captions }) };
 }
 
 /** The slots whose value this is, strongest first: the first one's caption says what it is. */

@@ -12,6 +12,11 @@ export interface Slot extends Excerpt {
   strength: number;
 }
 
+interface Print {
+  lines: LabelLine[];
+  captions: Caption[];
+}
+
 type Fit = (caption: Box, value: Box) => number;
 
 /** Marks, "No." and a date's format may part a caption from its value. */
@@ -41,72 +46,70 @@ const under: Fit = (caption, value) => {
 
 const over: Fit = (caption, value) => 0.55 * under(value, caption);
 
+/** From an index of a line, past any leader, to the next caption. */
+function textFrom({ captions }: Print, line: LabelLine, from: number): Excerpt {
+  const next = onLine(line, captions).find((caption) => caption.end > from);
+  const end = Math.max(from, next?.start ?? line.text.length);
+  return { line, start: from + (LEADER.exec(line.text.slice(from, end))?.[0].length ?? 0), end };
+}
+
+function slotsBeside(
+  print: Print,
+  caption: Caption,
+  fit: Fit,
+  views = caption.line.fragments,
+): Slot[] {
+  const fitOf = (value: Excerpt) =>
+    Math.max(0, ...boxPairs(caption, value).map((boxes) => fit(...boxes)));
+  const others = print.lines.filter((line) => line !== caption.line && /\w\w|\d/.test(line.text));
+  // Each view has its own say, since they may not show the same value there.
+  const nearest = views.flatMap(({ sheet }) => {
+    const shown = others.filter((line) => line.fragments.some((view) => view.sheet === sheet));
+    return bestBy(shown, (line) => fitOf(wholeOf(line)) * ramp(line.text.length, -2, 4)) ?? [];
+  });
+  // Under a row of captions, the values of several columns may have been read as one line.
+  const inRow =
+    fit !== toTheRight &&
+    onLine(caption.line, print.captions).some(({ kind }) => kind !== caption.kind);
+  return [...new Set(nearest)].map((line) => {
+    const words = inRow ? spansOf(/\S+/g, line.text).map((word) => ({ line, ...word })) : [];
+    const strength = caption.certainty * fitOf(wholeOf(line));
+    return { ...textFrom(print, line, bestBy(words, fitOf)?.start ?? 0), caption, strength };
+  });
+}
+
+/** Among other words, a caption's word is likelier prose than the head of a column. */
+function isAmongWords({ captions }: Print, { line, kind }: Caption): boolean {
+  const words = blanked(line.text, onLine(line, captions)).match(/(?![YMDAJ]{3})\p{L}{3,}/gu);
+  return (words?.length ?? 0) > (kind === 'decoy' ? 0 : 2);
+}
+
+function slotsOf(print: Print, caption: Caption): Slot[] {
+  const { line, kind, certainty } = caption;
+  const after = { ...textFrom(print, line, caption.end), caption, strength: certainty };
+  // In "Charge/Lot", the last of the translations finds the value.
+  if (
+    onLine(line, print.captions).some((next) => next.kind === kind && next.start === after.start)
+  ) {
+    return [];
+  }
+  if (holdsValue(after)) {
+    const lacking = line.fragments.filter(({ indexes }) => Math.max(...indexes) < after.start);
+    return [after, ...slotsBeside(print, caption, toTheRight, lacking)];
+  }
+  if (isAmongWords(print, caption)) return [after];
+
+  const beside: Slot[] = [];
+  for (const fit of after.end === line.text.length ? [toTheRight, under, over] : [under, over]) {
+    if (!beside.some(isFilled)) beside.push(...slotsBeside(print, caption, fit));
+  }
+  return [after, ...beside];
+}
+
 /** Each place where the value of each caption may stand: after it, or else beside it. */
-export function findSlots(lines: LabelLine[], captions: Caption[]): Slot[] {
-  const textFrom = (line: LabelLine, from: number): Excerpt => {
-    const next = captions.find((caption) => caption.line === line && caption.end > from);
-    const end = Math.max(from, next?.start ?? line.text.length);
-    return { line, start: from + (LEADER.exec(line.text.slice(from, end))?.[0].length ?? 0), end };
-  };
-
-  const slotsBeside = (caption: Caption, fit: Fit, views = caption.line.fragments): Slot[] => {
-    const fitOf = (value: Excerpt) =>
-      Math.max(0, ...boxPairs(caption, value).map((boxes) => fit(...boxes)));
-    const others = lines.filter((line) => line !== caption.line && /\w\w|\d/.test(line.text));
-    // Each view has its own say, since they may not show the same value there.
-    const nearest = views.flatMap(({ sheet }) => {
-      const onSheet = others.filter(({ fragments }) =>
-        fragments.some((view) => view.sheet === sheet),
-      );
-      return bestBy(onSheet, (line) => fitOf(wholeOf(line)) * ramp(line.text.length, -2, 4)) ?? [];
-    });
-    // Under a row of captions, the values of several columns may have been read as one line.
-    const inRow =
-      fit !== toTheRight &&
-      onLine(caption.line, captions).some(({ kind }) => kind !== caption.kind);
-    return [...new Set(nearest)].map((line) => {
-      const words = inRow ? spansOf(/\S+/g, line.text).map((word) => ({ line, ...word })) : [];
-      const strength = caption.certainty * fitOf(wholeOf(line));
-      return { ...textFrom(line, bestBy(words, fitOf)?.start ?? 0), caption, strength };
-    });
-  };
-
-  return captions
-    .flatMap((caption): Slot[] => {
-      const after = {
-        ...textFrom(caption.line, caption.end),
-        caption,
-        strength: caption.certainty,
-      };
-      // In "Charge/Lot", the last of the translations finds the value.
-      const isTranslated = onLine(caption.line, captions).some(
-        ({ kind, start }) => kind === caption.kind && start === after.start,
-      );
-      if (isTranslated) return [];
-      if (holdsValue(after)) {
-        const lacking = caption.line.fragments.filter(({ indexes }) =>
-          indexes.every((index) => index < after.start),
-        );
-        return [after, ...slotsBeside(caption, toTheRight, lacking)];
-      }
-      // Among other words, a caption's word is likelier prose than the head of a column.
-      const otherWords =
-        blanked(caption.line.text, onLine(caption.line, captions))
-          .match(/\p{L}{3,}/gu)
-          ?.filter((word) => !/^[YMDAJ]+$/.test(word)) ?? [];
-      if (otherWords.length > (caption.kind === 'decoy' ? 0 : 2)) return [after];
-      const right = after.end === caption.line.text.length ? slotsBeside(caption, toTheRight) : [];
-      if (right.some(isFilled)) {
-        return [after, ...right];
-      }
-      const below = slotsBeside(caption, under);
-      return [
-        after,
-        ...right,
-        ...below,
-        ...(below.some(isFilled) ? [] : slotsBeside(caption, over)),
-      ];
-    })
+export function findSlots(print: Print): Slot[] {
+  return print.captions
+    .flatMap((caption) => slotsOf(print, caption))
     .filter(({ start, end, strength }) => end > start && strength > 0)
     .sort((a, b) => b.strength - a.strength);
 }

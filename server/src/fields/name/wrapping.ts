@@ -47,7 +47,7 @@ function continues(name: Piece[], last: Piece, next: Piece): boolean {
     return words.length === 1 ? !isForeign(next) : !restates(name, next);
 
   const isOneName = words.length + next.words.length <= USUAL_WORDS && !restates(name, next);
-  if (!isOneName || sizeRatio > 1.25) return false;
+  if (!isOneName || sizeRatio > 1.25 || next.clarity < 0.75) return false;
   // "Kit", "Agar" or "Solution" ends a name, even where it is set a little smaller.
   const endsName = next.words.at(-1)?.known?.kind === 'product' && /^\P{Ll}/u.test(next.text);
   if (endsName && next.words.length <= 2) return true;

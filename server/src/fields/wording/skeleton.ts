@@ -3,7 +3,7 @@ import { plainPrint } from '@/core/plainPrint';
 import { TWIN_CHARACTERS } from '../../knowledge/lookAlikes';
 
 /** Text as far as a reading can be trusted: no case, accents, spaces or marks, and twins alike. */
-export interface Skeleton {
+interface Skeleton {
   bones: string;
   /** For each index of `bones`, its index in the text. */
   indexes: number[];
