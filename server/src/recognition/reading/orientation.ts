@@ -8,13 +8,34 @@ const VOTERS = 5;
 const IDEAL_VOTER_LENGTH = 7;
 /** Upside-down print is never read this surely, apart from a few digits. */
 const SURE_VOTE = 0.93;
+/** Photos are mostly upright, so a carton that lies behind the label does not turn them. */
+const UPRIGHT_ADVANTAGE = 2;
+/** A line that reads worse is tried against its label's direction, where it must read far better. */
 const SURE = 0.75;
 const UPSIDE_DOWN_HANDICAP = 3;
 const MIN_HEIGHT_TO_TURN = 20;
-/** Long or tiny lines that read badly are fine print, not print that is upside down. */
 const MAX_LENGTH_TO_TURN = 10;
 
+/** Long or tiny lines that read badly are seldom upside down, and not worth a second reading. */
+const isFinePrint = (ribbon: Ribbon) =>
+  slendernessOf(ribbon) > MAX_LENGTH_TO_TURN || ribbon.height < MIN_HEIGHT_TO_TURN;
+
 const agreement = (ribbon: Ribbon, direction: number) => Math.cos(directionOf(ribbon) - direction);
+
+function meritAsVoter(ribbon: Ribbon): number {
+  const fit = slendernessOf(ribbon) / IDEAL_VOTER_LENGTH;
+  return Math.sqrt(ribbon.height) * Math.min(fit * fit, 1 / Math.sqrt(fit));
+}
+
+/** The weighted median of the readings' directions. */
+function commonDirection(votes: Reading[]): number {
+  const say = ({ ribbon, glyphs }: Reading) =>
+    weightOf(glyphs) * (agreement(ribbon, 0) > Math.SQRT1_2 ? UPRIGHT_ADVANTAGE : 1);
+  const dissent = (direction: number) =>
+    sum(votes.map((vote) => say(vote) * Math.acos(agreement(vote.ribbon, direction))));
+  const directions = votes.map(({ ribbon }) => directionOf(ribbon));
+  return bestBy(directions, (direction) => -dissent(direction)) ?? 0;
+}
 
 /** Reads ribbons the right way up, none twice the same way. */
 export function createOrienter(read: Read) {
@@ -38,31 +59,18 @@ export function createOrienter(read: Read) {
   return {
     /** The direction in which the label reads, by a vote of its clearest lines. */
     async findDirection(ribbons: Ribbon[]): Promise<number> {
-      const merit = (ribbon: Ribbon) => {
-        const fit = slendernessOf(ribbon) / IDEAL_VOTER_LENGTH;
-        return Math.sqrt(ribbon.height) * Math.min(fit * fit, 1 / Math.sqrt(fit));
-      };
-      const voters = ribbons.toSorted((a, b) => merit(b) - merit(a)).slice(0, VOTERS);
-      const votes = await Promise.all(voters.map((voter) => readEitherWay(voter, 0, SURE_VOTE)));
-      const dissent = (direction: number) =>
-        sum(
-          votes.map((vote) => weightOf(vote.glyphs) * Math.acos(agreement(vote.ribbon, direction))),
-        );
-      const directions = votes.map(({ ribbon }) => directionOf(ribbon));
-      return bestBy(directions, (direction) => -dissent(direction)) ?? 0;
+      const voters = ribbons.toSorted((a, b) => meritAsVoter(b) - meritAsVoter(a)).slice(0, VOTERS);
+      return commonDirection(
+        await Promise.all(voters.map((voter) => readEitherWay(voter, 0, SURE_VOTE))),
+      );
     },
 
     readUpright(ribbon: Ribbon, direction: number): Promise<Reading> {
       // Print that runs up a label's edge is as common as print that runs down it.
       const runsAcross = Math.abs(agreement(ribbon, direction)) < Math.SQRT1_2;
       if (runsAcross)
-        return readEitherWay(
-          ribbon,
-          direction,
-          slendernessOf(ribbon) > MAX_LENGTH_TO_TURN ? SURE_VOTE : Infinity,
-        );
-      if (slendernessOf(ribbon) > MAX_LENGTH_TO_TURN || ribbon.height < MIN_HEIGHT_TO_TURN)
-        return readToward(ribbon, direction);
+        return readEitherWay(ribbon, direction, isFinePrint(ribbon) ? SURE_VOTE : Infinity);
+      if (isFinePrint(ribbon)) return readToward(ribbon, direction);
       return readEitherWay(ribbon, direction, SURE, UPSIDE_DOWN_HANDICAP);
     },
   };
