@@ -1,0 +1,1 @@
+export default (job) => (job === 'crash' ? process.exit(1) : job);
