@@ -106,3 +106,18 @@ test('a full disk refuses a photo in words, and leaves nothing half stored', asy
   await app.addPhotos(USUAL_SAMPLE);
   await expect(app.button('Extract')).toBeEnabled();
 });
+
+test('a reload during a re-extract changes nothing, and says so', async ({ app, page }) => {
+  await app.open();
+  await app.extractScan();
+  await app.setSwitch('extractor', 'slow');
+  await app.button('More actions').click();
+  await page.getByRole('menuitem', { name: 'Re-extract' }).click();
+  await expect.poll(() => app.storedFiles()).toHaveLength(3);
+
+  await page.reload();
+
+  await expect(page.getByRole('dialog')).toContainText('A re-extract did not finish');
+  expect(await statuses(app)).toEqual(['extracted']);
+  expect(await app.storedFiles()).toHaveLength(2);
+});

@@ -64,7 +64,7 @@ export type Span = z.infer<typeof spanSchema>;
 const placedLineSchema = z.object({ span: spanSchema, place: placeSchema });
 export type PlacedLine = z.infer<typeof placedLineSchema>;
 
-export const DOUBT_REASONS = [
+const DOUBT_REASONS = [
   'notFound',
   'lookAlike',
   'cutOff',

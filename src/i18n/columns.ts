@@ -4,7 +4,7 @@ import { fieldNames } from './common';
 
 export const columnTitles: Record<ColumnKey, string> = {
   ...fieldNames,
-  expirationRaw: 'Expiry as printed',
+  expirationRaw: 'Expiry text',
   status: 'Status',
   uncertainFields: 'Fields to check',
   createdAt: 'Scanned',

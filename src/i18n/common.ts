@@ -19,6 +19,8 @@ export const commonText = {
   loading: 'Loading',
   more: 'More actions',
   retry: 'Retry',
+  notRead: 'Not read yet',
+  willExtract: 'Will extract when online',
   photoMissing: 'Photo missing',
   toCheck: (count: number) => `${count} to check`,
   tabs: { scans: 'Scans', table: 'Table', settings: 'Settings' },

@@ -1,7 +1,7 @@
 import { MOST_PHOTOS } from '@/core/draft';
 import type { ScanMode } from '@/core/photoRules';
 
-import { counted } from './common';
+import { commonText, counted } from './common';
 
 export const newScanText = {
   title: 'New scan',
@@ -25,10 +25,10 @@ export const newScanText = {
   openSettings: 'Open settings',
   notSaved: 'The change was not saved',
   savedAsDraft: 'Saved as draft',
-  recovered: 'Lotmark was closed while you chose photos. They are here.',
+  changePhotos: 'Change photos',
   blocks: {
     offline: {
-      title: 'Will extract when online',
+      title: commonText.willExtract,
       body: 'You are offline. Photos are kept as a draft.',
     },
     noRelay: {
@@ -76,12 +76,6 @@ export const newScanText = {
     keep: 'Keep draft',
     notDiscarded: 'The draft was not discarded',
   },
-};
-
-export const photoText = {
-  numbered: (position: number, count: number) => `Photo ${position} of ${count}`,
-  show: (position: number) => `Show photo ${position}`,
-  remove: (position: number) => `Remove photo ${position}`,
 };
 
 /** Why Extract is disabled. `shortfall` is negative when there are too many photos. */

@@ -7,8 +7,6 @@ export const processingText = {
     photos > 1
       ? `Joining ${counted(photos, 'photo')} into one record.`
       : 'This usually takes a few seconds.',
-  notRead: 'Not read yet',
   kept: 'The scan is kept on this device.',
   saveAsDraft: 'Save as draft',
-  changePhotos: 'Change photos',
 };

@@ -20,7 +20,6 @@ export const reviewText = {
   menu: {
     reExtract: 'Re-extract',
     reExtractOffline: 'Re-extract (offline)',
-    changePhotos: 'Change photos',
   },
   deletion: {
     title: 'Delete this scan?',
@@ -29,8 +28,6 @@ export const reviewText = {
     done: 'Scan deleted',
   },
   reading: 'Reading the label…',
-  notRead: 'Not read yet',
-  blocks: { offline: 'Will extract when online', noRelay: 'This build cannot read labels' },
   typeInstead: 'You can also type the record.',
   unchanged: 'The record is unchanged.',
   newReading: 'The new reading takes effect when you save',
@@ -46,17 +43,6 @@ export const reviewText = {
     show: 'Show',
     showSpoken: 'Show the next field to check',
   },
-};
-
-export const photoText = {
-  position: (index: number, count: number) => `Photo ${index + 1} of ${count}`,
-  enlarge: (index: number) => `Enlarge photo ${index + 1}`,
-  showField: (field: string) => `Show the ${field.toLowerCase()} on the photo`,
-  outline: 'Outline on the photo',
-  previous: 'Previous photo',
-  next: 'Next photo',
-  removed: 'Photos removed after export',
-  removedBody: (when: string) => `Removed ${when}. The raw text and history are kept.`,
 };
 
 export const fieldText = {

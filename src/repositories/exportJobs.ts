@@ -27,9 +27,10 @@ export async function emptyExportJobsHolding(sql: Sql, scanIds: string[]): Promi
   return jobs.map((job) => job.fileUri);
 }
 
+/** The files worth keeping: the last few, which another app may still be reading. */
 export async function listExportFiles(sql: Sql): Promise<string[]> {
   const jobs = await sql.rows<{ fileUri: string }>(
-    `SELECT fileUri FROM export_jobs WHERE scanIds <> '[]'`,
+    `SELECT fileUri FROM export_jobs WHERE scanIds <> '[]' ORDER BY createdAt DESC LIMIT 3`,
   );
   return jobs.map((job) => job.fileUri);
 }

@@ -7,6 +7,7 @@ import { removeDraftPhoto } from '../capture/editDraft';
 import { deleteAllData, deleteScans, removeScanPhotos } from '../deletion/deleteData';
 import { extractScan } from '../extraction/extractScan';
 import { sweepFiles } from '../recovery/sweepFiles';
+import { takeUnfinishedJobs } from '../recovery/unfinishedJobs';
 import {
   confirmScan,
   exportAsJson,
@@ -150,4 +151,18 @@ describe.each(Object.entries(JOBS))('%s', (_, job) => {
     },
     30_000,
   );
+});
+
+test.each([
+  ['adding photos', 'addPhotos'],
+  ['re-extracting', 'reExtract'],
+  ['exporting', 'export'],
+  ['deleting', 'delete'],
+])('a kill while %s is reported once, at the next start', async (name, job) => {
+  const device = await stockedDevice();
+  const isUnderWay = () => [...device.files.stored.keys()].some((file) => file.endsWith('.job'));
+  await runWithFault(device, JOBS[name], isUnderWay);
+
+  expect(await takeUnfinishedJobs(device.files)).toEqual([job]);
+  expect(await takeUnfinishedJobs(device.files)).toEqual([]);
 });

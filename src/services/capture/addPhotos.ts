@@ -4,6 +4,7 @@ import { insertImage, listImages } from '@/repositories/images';
 import { insertDraft } from '@/repositories/scans';
 
 import type { AppServices } from '../appServices';
+import { asJob } from '../recovery/unfinishedJobs';
 import { touchDraft } from './editDraft';
 import { renderJpegs } from './renderJpegs';
 
@@ -51,7 +52,9 @@ export function addPhotos(
     const refused: PhotoRefusal[] = [];
     try {
       for (const uri of uris) {
-        const result = await addPhoto(services, draft, uri);
+        const result = await asJob(services.files, 'addPhotos', () =>
+          addPhoto(services, draft, uri),
+        );
         if (result === 'added') onAdded?.();
         else refused.push(result);
       }

@@ -6,9 +6,10 @@ import {
 } from 'expo-image-manipulator';
 import { Image } from 'react-native';
 
+import type { Size } from '@/core/photoFrame';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '@/core/photoRules';
 
-import { shrinkSteps, type Size } from './shrinkSteps';
+import { shrinkSteps } from './shrinkSteps';
 
 const THUMBNAIL_LONG_EDGE = 256;
 
@@ -28,12 +29,8 @@ async function saveWithin(
   from: Size,
   longEdge: number,
 ): Promise<ImageResult | null> {
-  const steps = shrinkSteps(from, longEdge);
-  for (const { width, height } of steps)
-    context.resize(from.width >= from.height ? { width } : { height });
-  // JPEG has no transparency, and dark print would be lost on black. Not every platform has this.
-  const { width, height } = steps.at(-1) ?? from;
-  context.extent?.({ width, height, backgroundColor: 'white' });
+  const side = from.width >= from.height ? 'width' : 'height';
+  for (const length of shrinkSteps(from[side], longEdge)) context.resize({ [side]: length });
 
   const image = await context.renderAsync().catch(() => null);
   if (!image) return null;
@@ -59,6 +56,8 @@ export async function renderJpegs(
 
   const context = ImageManipulator.manipulate(uri);
   try {
+    // JPEG has no transparency, and dark print would be lost on black. Not every platform has this.
+    context.extent?.({ ...size, backgroundColor: 'white' });
     const photo = await saveWithin(context, size, PHOTO_LONG_EDGE);
     const thumbnail = photo && (await saveWithin(context, photo, THUMBNAIL_LONG_EDGE));
     return photo && thumbnail && { photo, thumbnail };

@@ -3,6 +3,7 @@ import { deleteAllRows, deletePhotoRows, deleteScanRows } from '@/repositories/d
 
 import type { AppServices } from '../appServices';
 import { abortExtraction } from '../extraction/extractScan';
+import { asJob } from '../recovery/unfinishedJobs';
 
 /** Rows go first: a file left behind is swept at the next start, but a row would show as broken. */
 function deleteWithFiles(
@@ -11,12 +12,13 @@ function deleteWithFiles(
   deleteRows: (sql: Sql) => Promise<string[]>,
 ): Promise<void> {
   const { db, files, fileWork } = services;
-  return fileWork(async () => {
+  async function deleteBoth() {
     const names = await db.write(deleteRows);
     for (const id of scanIds) abortExtraction(services, id);
     await files.remove(names);
     await files.clearTemporary();
-  });
+  }
+  return fileWork(() => asJob(files, 'delete', deleteBoth));
 }
 
 export function deleteScans(services: AppServices, ids: string[]): Promise<void> {

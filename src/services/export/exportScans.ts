@@ -8,6 +8,7 @@ import { listExportedScans } from '@/repositories/exportedScans';
 import { deleteExportJob, insertExportJob } from '@/repositories/exportJobs';
 
 import type { AppServices } from '../appServices';
+import { asJob } from '../recovery/unfinishedJobs';
 import { csvEncoder } from './csv';
 import { jsonEncoder } from './json';
 import { workbookEncoder } from './workbook';
@@ -71,12 +72,14 @@ export async function exportScans(services: AppServices, request: ExportRequest)
   // A folder of its own, since two exports in one minute have the same name.
   const fileUri = `exports/${id}/${fileName}`;
 
+  async function writeFileAndJob() {
+    const scanIds = await writeScans(services, fileUri, request);
+    const job = { id, createdAt, format, scanIds, fileUri, includeRaw };
+    await db.write((sql) => insertExportJob(sql, job));
+  }
+
   try {
-    await fileWork(async () => {
-      const scanIds = await writeScans(services, fileUri, request);
-      const job = { id, createdAt, format, scanIds, fileUri, includeRaw };
-      await db.write((sql) => insertExportJob(sql, job));
-    });
+    await fileWork(() => asJob(files, 'export', writeFileAndJob));
     stopIfCancelled(request.signal);
     await services.shareFile(fileUri, { mimeType, UTI }).catch((cause: unknown) => {
       throw new ShareSheetError('The share sheet did not open.', { cause });

@@ -3,6 +3,7 @@ import { storageFaultOf } from '@/core/storageFault';
 import { findRecord } from '@/repositories/scans';
 
 import type { AppServices } from '../appServices';
+import { asJob } from '../recovery/unfinishedJobs';
 import { takeReading } from '../review/takeReading';
 import { moveStatus } from './moveStatus';
 import { requestReading } from './requestReading';
@@ -31,7 +32,10 @@ async function readAndStore(
     const sent = await db.write((sql) => moveStatus(sql, id, 'extract'));
     if (!sent) return 'dropped';
     onProcessing?.();
-    const reading = await requestReading({ files, extractor }, sent, signal);
+    const request = () => requestReading({ files, extractor }, sent, signal);
+    const reading = await (sent.status === 'processing'
+      ? request()
+      : asJob(files, 'reExtract', request));
 
     return await db.write(async (sql) => {
       // Read again: the user may have saved or deleted the scan in the meantime.

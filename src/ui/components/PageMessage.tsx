@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 
-import { commonText } from '@/i18n/common';
+import { storageFaultOf } from '@/core/storageFault';
+import { commonText, storageFaultText } from '@/i18n/common';
 import { corner, space, useTone, type Tone } from '@/ui/theme';
 
 import { ActionButton, type Action } from './ActionButton';
@@ -30,6 +31,18 @@ export function PageMessage({ icon, tone = 'accent', title, body, action }: Prop
       <MutedText style={styles.words}>{body}</MutedText>
       {action && <ActionButton kind="secondary" {...action} style={styles.action} />}
     </ScrollView>
+  );
+}
+
+export function LoadFailure(props: { title: string; error: Error; onRetry(): void }) {
+  return (
+    <PageMessage
+      icon="alert-circle-outline"
+      tone="danger"
+      title={props.title}
+      body={storageFaultText[storageFaultOf(props.error)]}
+      action={{ label: commonText.retry, onPress: props.onRetry }}
+    />
   );
 }
 

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
 
-import { newScanText, photoText } from '@/i18n/newScan';
+import { newScanText } from '@/i18n/newScan';
+import { photoText } from '@/i18n/photos';
 import { Icon } from '@/ui/components/Icon';
 import { IconAction } from '@/ui/components/IconAction';
 import { Photo } from '@/ui/components/Photo';

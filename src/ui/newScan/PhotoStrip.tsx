@@ -5,7 +5,7 @@ import { MOST_PHOTOS } from '@/core/draft';
 import { PHOTO_COUNTS, type ScanMode } from '@/core/photoRules';
 import type { ScanImage } from '@/core/scan';
 import { usePastDoubleTap } from '@/hooks/doubleTap';
-import { photoText } from '@/i18n/newScan';
+import { photoText } from '@/i18n/photos';
 import { Icon } from '@/ui/components/Icon';
 import { Photo } from '@/ui/components/Photo';
 import { corner, overPhoto, space, useColors } from '@/ui/theme';

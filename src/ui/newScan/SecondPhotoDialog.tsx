@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { newScanText, photoText } from '@/i18n/newScan';
+import { newScanText } from '@/i18n/newScan';
+import { photoText } from '@/i18n/photos';
 import { AppDialog } from '@/ui/components/AppDialog';
 import { Photo } from '@/ui/components/Photo';
 import { corner, space } from '@/ui/theme';

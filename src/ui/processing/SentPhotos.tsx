@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ScanImage } from '@/core/scan';
-import { photoText } from '@/i18n/newScan';
+import { photoText } from '@/i18n/photos';
 import { pageStyles } from '@/ui/components/PageScroll';
 import { Photo } from '@/ui/components/Photo';
 import { corner, space } from '@/ui/theme';

@@ -7,6 +7,7 @@ import { newScanText } from '@/i18n/newScan';
 import { processingText } from '@/i18n/processing';
 import { ActionBar, ActionRow } from '@/ui/components/ActionBar';
 import { Notice } from '@/ui/components/Notice';
+import { changePhotosAction } from '@/ui/newScan/changePhotosAction';
 
 import { SentPhotos } from './SentPhotos';
 
@@ -26,16 +27,12 @@ export function Unread({ record: { id, images }, failure, onRetry, onKeep }: Pro
         <Notice
           tone={failure ? 'danger' : 'neutral'}
           icon={failure ? 'alert-circle-outline' : 'clock-outline'}
-          title={failure ?? processingText.notRead}
+          title={failure ?? commonText.notRead}
           body={processingText.kept}
         />
         <ActionRow
           actions={[
-            {
-              label: processingText.changePhotos,
-              kind: 'link',
-              onPress: () => router.replace({ pathname: '/new', params: { id } }),
-            },
+            changePhotosAction(id),
             {
               label: newScanText.typeRecord,
               kind: 'link',

@@ -2,19 +2,29 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useRecovery } from '@/hooks/recovery';
-import { newScanText } from '@/i18n/newScan';
+import { commonText } from '@/i18n/common';
+import { recoveryText } from '@/i18n/recovery';
+import { AppDialog } from '@/ui/components/AppDialog';
 import { useToast } from '@/ui/components/Toast';
 
-/** Tidies up after the last run, and returns the user to a scan that the system cut off. */
+/** Tidies up after the last run, and tells the user of any work that was cut off. */
 export function Recovery() {
-  const draftId = useRecovery();
+  const { draftId, unfinished, dismiss } = useRecovery();
   const toast = useToast();
 
   useEffect(() => {
     if (!draftId) return;
     router.push({ pathname: '/new', params: { id: draftId } });
-    toast(newScanText.recovered);
+    toast(recoveryText.photosRecovered);
   }, [draftId, toast]);
 
-  return null;
+  if (unfinished.length === 0) return null;
+  return (
+    <AppDialog
+      title={recoveryText.unfinishedTitle}
+      body={unfinished.map((job) => recoveryText.unfinished[job]).join(' ')}
+      onDismiss={dismiss}
+      actions={[{ label: commonText.close, onPress: dismiss }]}
+    />
+  );
 }

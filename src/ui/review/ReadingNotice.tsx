@@ -5,10 +5,10 @@ import type { ScanRecord } from '@/core/scan';
 import { awaitsExtraction } from '@/core/status';
 import { useExtraction, useExtractionBlock } from '@/hooks/extraction';
 import { commonText } from '@/i18n/common';
+import { newScanText } from '@/i18n/newScan';
 import { reviewText } from '@/i18n/review';
 import { Notice } from '@/ui/components/Notice';
-
-export const changePhotos = (id: string) => router.replace({ pathname: '/new', params: { id } });
+import { changePhotosAction } from '@/ui/newScan/changePhotosAction';
 
 interface Props {
   record: ScanRecord;
@@ -39,12 +39,12 @@ export function ReadingNotice({ record, shownReadingId }: Props) {
     );
   }
   if (awaitsExtraction(record.status)) {
-    const mend = { label: reviewText.menu.changePhotos, onPress: () => changePhotos(record.id) };
+    const mend = changePhotosAction(record.id);
     return (
       <Notice
         tone="neutral"
         icon="text-box-edit-outline"
-        title={block ? reviewText.blocks[block] : reviewText.notRead}
+        title={block ? newScanText.blocks[block].title : commonText.notRead}
         body={reviewText.typeInstead}
         action={photoShortfall(record.mode, record.images.length) === 0 ? retry : mend}
       />

@@ -13,8 +13,7 @@ import { StorageFaultNotice } from '@/ui/components/Notice';
 import { OverflowMenu } from '@/ui/components/OverflowMenu';
 import { leaveScreen } from '@/ui/components/Page';
 import { useToast } from '@/ui/components/Toast';
-
-import { changePhotos } from './ReadingNotice';
+import { changePhotosAction } from '@/ui/newScan/changePhotosAction';
 
 export function RecordMenu({ record, onDeleted }: { record: ScanRecord; onDeleted(): void }) {
   const toast = useToast();
@@ -36,8 +35,7 @@ export function RecordMenu({ record, onDeleted }: { record: ScanRecord; onDelete
 
   const actions: Action[] = [];
   if (awaitsExtraction(record.status)) {
-    const onPress = () => changePhotos(record.id);
-    actions.push({ label: reviewText.menu.changePhotos, icon: 'image-edit-outline', onPress });
+    actions.push({ ...changePhotosAction(record.id), icon: 'image-edit-outline' });
   } else if (block !== 'noRelay' && photoShortfall(record.mode, record.images.length) === 0) {
     actions.push({
       label: block ? reviewText.menu.reExtractOffline : reviewText.menu.reExtract,

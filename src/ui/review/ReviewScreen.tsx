@@ -1,11 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { storageFaultOf } from '@/core/storageFault';
 import { useRecordWithHistory } from '@/hooks/review';
-import { commonText, storageFaultText } from '@/i18n/common';
 import { reviewText } from '@/i18n/review';
 import { Page } from '@/ui/components/Page';
-import { PageMessage, PageSpinner } from '@/ui/components/PageMessage';
+import { LoadFailure, PageMessage, PageSpinner } from '@/ui/components/PageMessage';
 
 import { RecordPage } from './RecordPage';
 
@@ -17,15 +15,7 @@ export function ReviewScreen() {
   return (
     <Page title={reviewText.title} exit="back">
       {isPending && <PageSpinner />}
-      {error && (
-        <PageMessage
-          icon="alert-circle-outline"
-          tone="danger"
-          title={reviewText.loadFailed}
-          body={storageFaultText[storageFaultOf(error)]}
-          action={{ label: commonText.retry, onPress: refetch }}
-        />
-      )}
+      {error && <LoadFailure title={reviewText.loadFailed} error={error} onRetry={refetch} />}
       {data && !error && (
         <PageMessage
           icon="flask-empty-off-outline"

@@ -34,7 +34,7 @@ test('the Scans sheet spells out every field, and names the ones still to check'
     Manufacturer: 'Merck & Co <EU>',
     'Lot number': null,
     'Expiration date': new Date('2026-03-31T00:00:00Z'),
-    'Expiry as printed': '03/2026',
+    'Expiry text': '03/2026',
     Quantity: 2.5,
     Unit: 'µL',
     Status: 'Extracted',

@@ -5,7 +5,7 @@ import type { Place } from '@/core/contract';
 import type { Size } from '@/core/photoFrame';
 import type { ReviewField, ScanImage } from '@/core/scan';
 import { fieldNames } from '@/i18n/common';
-import { photoText } from '@/i18n/review';
+import { photoText } from '@/i18n/photos';
 import { corner, space, useColors } from '@/ui/theme';
 
 import { EvidenceCrop, insetCropSize, plainCropSize, stripCropSize } from '../photos/EvidenceCrop';

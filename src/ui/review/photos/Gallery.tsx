@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import type { LabelReading, Place } from '@/core/contract';
 import { labelFrame } from '@/core/photoFrame';
 import type { ScanImage } from '@/core/scan';
-import { photoText } from '@/i18n/review';
+import { photoText } from '@/i18n/photos';
 import { Icon } from '@/ui/components/Icon';
 import { corner, overPhoto, space, useColors } from '@/ui/theme';
 
@@ -43,7 +43,7 @@ export function Gallery({ images, reply, outline, onOpen, style }: Props) {
             <Pressable
               key={image.id}
               role="button"
-              aria-label={photoText.enlarge(index)}
+              aria-label={photoText.enlarge(index + 1)}
               onPress={() => onOpen(index)}
               style={({ pressed }) => pressed && styles.pressed}
             >
@@ -56,7 +56,7 @@ export function Gallery({ images, reply, outline, onOpen, style }: Props) {
               <View style={styles.tag}>
                 {images.length > 1 && (
                   <Text variant="labelMedium" style={styles.tagText}>
-                    {photoText.position(index, images.length)}
+                    {photoText.numbered(index + 1, images.length)}
                   </Text>
                 )}
                 <Icon name="magnify-plus-outline" color={overPhoto.text} />

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LabelReading, Place } from '@/core/contract';
 import type { ScanImage } from '@/core/scan';
 import { commonText } from '@/i18n/common';
-import { photoText } from '@/i18n/review';
+import { photoText } from '@/i18n/photos';
 import { IconAction } from '@/ui/components/IconAction';
 import { overPhoto, space } from '@/ui/theme';
 
@@ -33,7 +33,7 @@ export function PhotoViewer({ images, reply, target, onClose }: Props) {
   const [index, setIndex] = useState(target.index);
   const [stage, measure] = useMeasuredSize();
   const image = images[index];
-  const title = photoText.position(index, images.length);
+  const title = photoText.numbered(index + 1, images.length);
   const step = (by: number) => setIndex((index + by + images.length) % images.length);
 
   return (

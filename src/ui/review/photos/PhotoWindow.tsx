@@ -4,7 +4,7 @@ import type { Place } from '@/core/contract';
 import { fitScale, offsetIn, placeFrame, type Frame, type Size } from '@/core/photoFrame';
 import type { ScanImage } from '@/core/scan';
 import { usePhotoUri } from '@/hooks/photoUri';
-import { photoText } from '@/i18n/review';
+import { photoText } from '@/i18n/photos';
 import { Photo } from '@/ui/components/Photo';
 import { overPhoto } from '@/ui/theme';
 

@@ -1,6 +1,6 @@
 import { formatMoment } from '@/core/dateDisplay';
 import { useSettings } from '@/hooks/settings';
-import { photoText } from '@/i18n/review';
+import { photoText } from '@/i18n/photos';
 import { Notice } from '@/ui/components/Notice';
 
 export function PhotosRemovedNotice({ removedAt }: { removedAt: string }) {
