@@ -16,6 +16,13 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('expo-file-system/legacy', () => ({
+  async readDirectoryAsync(uri) {
+    const { Directory } = jest.requireActual('expo-file-system');
+    return new Directory(uri).list().map(({ name }) => name);
+  },
+}));
+
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockUuid() }));
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from './deviceServices';
 
@@ -16,13 +17,15 @@ function placeFor(name: string): File {
   return file;
 }
 
-function namesIn(folder: Directory): string[] {
-  if (!folder.exists) return [];
-  return folder
-    .list()
-    .flatMap((entry) =>
-      entry instanceof File ? entry.name : namesIn(entry).map((name) => `${entry.name}/${name}`),
-    );
+// `Directory.list` would hold up the screen while it makes an object for each photo.
+async function namesIn(folder: Directory): Promise<string[]> {
+  const entries = folder.exists ? await readDirectoryAsync(folder.uri) : [];
+  // Every stored file has an extension, and no folder has one.
+  const names = entries.filter((entry) => entry.includes('.'));
+  for (const inner of entries.filter((entry) => !entry.includes('.'))) {
+    for (const name of await namesIn(new Directory(folder, inner))) names.push(`${inner}/${name}`);
+  }
+  return names;
 }
 
 function deleteIfThere(entry: File | Directory) {
@@ -56,9 +59,9 @@ export const phoneFiles: FileStore = {
       const file = storedFile(name);
       deleteIfThere(file);
       // Top folders stay: there are only a few, and listing one takes as long as it has photos.
-      const isNested = name.split('/').length > 2;
-      if (isNested && namesIn(file.parentDirectory).length === 0)
-        deleteIfThere(file.parentDirectory);
+      if (name.split('/').length <= 2) continue;
+      const folder = file.parentDirectory;
+      if ((await namesIn(folder)).length === 0) deleteIfThere(folder);
     }
   },
   list: async () => namesIn(storeFolder()),
