@@ -309,6 +309,25 @@ test('leaving with unsaved edits asks first', async ({ app, page, review }) => {
   await app.button('Discard changes').click();
 
   await expect(page.getByText('SLCD1234')).toBeVisible();
+  await review.reloadNewest();
+  await expect(review.box('Lot number')).toHaveValue('SLCD1234');
+});
+
+test('edits outlive a reload, outside the record until they are saved', async ({
+  app,
+  page,
+  review,
+}) => {
+  await app.extractScan();
+  await review.box('Lot number').fill('EDITED');
+  await expect.poll(() => app.sql('SELECT scanId FROM unsaved_edits')).toHaveLength(1);
+  await review.reloadNewest();
+
+  await expect(page.getByText('Your unsaved edits are back')).toBeVisible();
+  expect((await review.newestScan()).lotNumber).toBe('SLCD1234');
+  await review.save();
+  expect((await review.newestScan()).lotNumber).toBe('EDITED');
+  expect(await app.sql('SELECT scanId FROM unsaved_edits')).toEqual([]);
 });
 
 test('Delete asks first, and takes the history with it', async ({ app, page, review }) => {

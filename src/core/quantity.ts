@@ -41,9 +41,13 @@ const STRENGTH = /^\d+X /;
 
 const plainEntry = (text: string) => plainPrint(text.normalize('NFKC')).trim();
 
+const unitSpelled = (text: string) => UNIT_BY_SPELLING.get(plainEntry(text).replace(/\.$/, ''));
+
+export const isKnownUnit = (text: string) => unitSpelled(text) !== undefined;
+
 /** The usual symbol for a unit however it is spelled. Any other text is kept as typed. */
 export function standardUnit(text: string): string {
-  return UNIT_BY_SPELLING.get(plainEntry(text).replace(/\.$/, ''))?.symbol ?? text.trim();
+  return unitSpelled(text)?.symbol ?? text.trim();
 }
 
 /** Reads a decimal point or comma and thousands separators. "1,250" could be either. */

@@ -76,6 +76,11 @@ export const MIGRATIONS = [
   CREATE TRIGGER changes_are_final BEFORE UPDATE ON changes
     BEGIN SELECT RAISE(ABORT, 'History cannot be edited'); END;
 
+  CREATE TABLE unsaved_edits (
+    scanId TEXT PRIMARY KEY NOT NULL REFERENCES scans ON DELETE CASCADE,
+    worksheet TEXT NOT NULL
+  );
+
   CREATE TABLE export_jobs (
     id TEXT PRIMARY KEY NOT NULL,
     createdAt TEXT NOT NULL,

@@ -11,6 +11,10 @@ export const reviewText = {
   saveFailed: 'Not saved. Your edits are still here.',
   loadFailed: 'This scan did not open',
   gone: { title: 'This scan is gone', body: 'It may have been deleted.', action: 'Go to Scans' },
+  restored: {
+    title: 'Your unsaved edits are back',
+    body: 'They are not in the record until you save.',
+  },
   unsaved: {
     title: 'Leave without saving?',
     body: 'Your changes to this record will be lost.',

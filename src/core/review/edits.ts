@@ -1,5 +1,6 @@
 import type { Place } from '../contract';
 import type { Choice, FieldNote, ReviewField, ScanField } from '../scan';
+import { visibleText } from './entries';
 import { reviewFieldOf } from './fields';
 import { printedValues, unresolvedDateNote } from './printedValues';
 import type { Worksheet } from './worksheet';
@@ -12,9 +13,10 @@ function confirm(sheet: Worksheet, field: ReviewField, note: FieldNote): Workshe
 export function typeEntry(sheet: Worksheet, box: ScanField, text: string): Worksheet {
   const field = reviewFieldOf(box);
   const note = sheet.notes[field];
-  // A unit does not say whether 1.250 meant 1250.
-  const stillAsks = box === 'unit' && note.doubt === 'ambiguousNumber';
   const entries = { ...sheet.entries, [box]: text };
+  // A stray space settles nothing, and a unit does not say whether 1.250 meant 1250.
+  const isUnchanged = visibleText(text) === String(sheet.values[box] ?? '');
+  const stillAsks = isUnchanged || (box === 'unit' && note.doubt === 'ambiguousNumber');
   return confirm({ ...sheet, entries }, field, stillAsks ? note : {});
 }
 

@@ -1,5 +1,5 @@
 import { readPrintedDate, readTypedDate, type DateFormat } from '../expiry';
-import { readTypedNumber, standardUnit } from '../quantity';
+import { isKnownUnit, readTypedNumber, standardUnit } from '../quantity';
 import {
   SCAN_FIELDS,
   type Choice,
@@ -33,6 +33,14 @@ type Outcome = Partial<ScanValues> | Problem;
 
 const NUMBER_THEN_UNIT = /^(.*\d)\s*(\p{L}[\p{L} .]*)$/u;
 
+/** Pasted text can hold characters that no one sees, and that no other system would match. */
+export function visibleText(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
 export function couldMean(printed: string, date: string): boolean {
   const reading = readPrintedDate(printed);
   if (reading.kind === 'ambiguous') return reading.dates.includes(date);
@@ -60,7 +68,9 @@ function dateEntry(text: string, printed: string | null, format: DateFormat): Ou
 /** People also type or paste the unit into the quantity's box. */
 function quantityEntry(text: string, unitBox: string | undefined): Outcome {
   if (!text) return { quantity: null };
-  const [, digits = text, unit] = NUMBER_THEN_UNIT.exec(text) ?? [];
+  const parts = NUMBER_THEN_UNIT.exec(text) ?? [];
+  // Other letters are a slip, as in 5OO.
+  const [, digits = text, unit] = isKnownUnit(parts[2] ?? '') ? parts : [];
   const sized = (quantity: number) => ({ quantity, ...(unit && { unit: standardUnit(unit) }) });
   const reading = readTypedNumber(digits);
   if (reading.kind === 'invalid') return { kind: 'notPositive' };
@@ -84,7 +94,7 @@ export function checkEntries(sheet: Worksheet, format: DateFormat): CheckedEntri
   for (const box of SCAN_FIELDS) {
     const text = sheet.entries[box];
     if (text === undefined) continue;
-    const outcome = readEntry(box, text.trim(), sheet, format);
+    const outcome = readEntry(box, visibleText(text), sheet, format);
     if ('kind' in outcome) problems[reviewFieldOf(box)] = outcome;
     Object.assign(values, 'kind' in outcome ? { [box]: null } : outcome);
   }

@@ -69,6 +69,10 @@ CREATE TABLE changes (
 CREATE INDEX changes_by_scan ON changes (scanId);
 CREATE TRIGGER changes_are_final BEFORE UPDATE ON changes
   BEGIN SELECT RAISE(ABORT, 'History cannot be edited'); END;
+CREATE TABLE unsaved_edits (
+  scanId TEXT PRIMARY KEY NOT NULL REFERENCES scans ON DELETE CASCADE,
+  worksheet TEXT NOT NULL
+);
 CREATE TABLE export_jobs (
   id TEXT PRIMARY KEY NOT NULL,
   createdAt TEXT NOT NULL,
@@ -100,6 +104,7 @@ INSERT INTO metadata_items VALUES ('c5916e83-b522-4930-ac32-47c3f7c37498', 'salt
 INSERT INTO readings VALUES (1, 'd0b888b1-f3b8-4193-8408-7d2b08f82fcd', 'salt', '2027-01-07T20:45:07.160Z', 3, '{"rawText":"SIGMA-ALDRICH\nSodium chloride\nS9888  500 g\nLot SLCD1234\nExp 2026-03\nQC Passed","reagentName":"Sodium chloride","manufacturer":"Sigma-Aldrich","catalogNumber":"S9888","lotNumber":"SLCD1234","expirationRaw":"2026-03","quantity":500,"unit":"g","metadata":[{"kind":"qc_stamp","label":"QC","value":"Passed"}],"uncertain":["lotNumber"],"modelVersion":"v1"}');
 INSERT INTO changes VALUES (1, 'salt', '2027-01-07T20:45:07.317Z', 'edit', 'catalogNumber', 'S9888', 'S9888-500G');
 INSERT INTO changes VALUES (2, 'salt', '2027-01-07T20:45:07.317Z', 'edit', 'status', 'extracted', 'confirmed');
+INSERT INTO unsaved_edits VALUES ('salt', '{"values":{"reagentName":"Sodium chloride","manufacturer":"Sigma-Aldrich","catalogNumber":"S9888-500G","lotNumber":"SLCD1234","expirationDate":"2026-03-31","expirationRaw":"2026-03","quantity":500,"unit":"g"},"entries":{"quantity":"250"},"notes":{"reagentName":{"confirmed":true},"manufacturer":{"confirmed":true},"catalogNumber":{"confirmed":true},"lotNumber":{"doubt":"readerUnsure","alternatives":[]},"expirationDate":{"confirmed":true},"quantity":{"confirmed":true}},"metadata":[],"dismissedMetadata":[{"kind":"qc_stamp","label":"QC","value":"Passed"}],"readingId":"d0b888b1-f3b8-4193-8408-7d2b08f82fcd","rawText":"SIGMA-ALDRICH\nSodium chloride\nS9888  500 g\nLot SLCD1234\nExp 2026-03\nQC Passed","modelVersion":"v1"}');
 INSERT INTO export_jobs VALUES ('3a568ca2-3806-439f-a0d9-83d2d27a423a', '2027-01-07T20:45:07.329Z', 'json', 'exports/3a568ca2-3806-439f-a0d9-83d2d27a423a/reagents_20270107_2045.json', 1, '["salt"]');
 INSERT INTO settings VALUES ('defaultMode', '"advanced"');
 INSERT INTO settings VALUES ('dateFormat', '"dmy"');

@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { checkEntries } from '@/core/review/entries';
 import { NewerFormatError } from '@/core/storageFault';
 import { findLastExportTime } from '@/repositories/exportJobs';
 import { loadHistory } from '@/repositories/history';
 import { listMatchingIds } from '@/repositories/scanList';
 import { findRecord } from '@/repositories/scans';
 import { loadSettings } from '@/repositories/settings';
+import { findUnsavedEdits } from '@/repositories/unsavedEdits';
 import { testServices } from '@/services/__tests__/testServices';
 
 import { migrate } from '../migrate';
@@ -47,6 +49,8 @@ test('a database in the first format opens whole', async () => {
     changes: [{ oldValue: 'S9888', newValue: 'S9888-500G' }, { newValue: 'confirmed' }],
   });
   expect(await db.read((sql) => listMatchingIds(sql, 's9888 500g'))).toEqual(['salt']);
+  const unsaved = await db.read((sql) => findUnsavedEdits(sql, 'salt'));
+  expect(checkEntries(unsaved, 'iso').values).toMatchObject({ quantity: 250, unit: 'g' });
   expect(await db.read(findLastExportTime)).toBe('2027-01-07T20:45:07.329Z');
   expect(await db.read(loadSettings)).toEqual({
     defaultMode: 'advanced',

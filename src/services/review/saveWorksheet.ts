@@ -4,6 +4,7 @@ import { withStoredIds } from '@/core/review/metadata';
 import { recordWith, type Worksheet } from '@/core/review/worksheet';
 import { nextStatus } from '@/core/status';
 import { findRecord } from '@/repositories/scans';
+import { putUnsavedEdits } from '@/repositories/unsavedEdits';
 
 import type { AppServices } from '../appServices';
 import { storeRecord } from './storeRecord';
@@ -22,5 +23,6 @@ export function saveWorksheet({ db, makeId }: AppServices, scanId: string, form:
     }
     const saved = recordWith(record, confirmUnmarked(sheet), makeId);
     await storeRecord(sql, { ...saved, status }, changes);
+    await putUnsavedEdits(sql, scanId, null);
   });
 }

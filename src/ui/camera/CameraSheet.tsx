@@ -42,7 +42,6 @@ export function CameraSheet({ scan }: { scan: NewScan }) {
       onRequestClose={close}
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
     >
       <ThemeProvider theme={darkTheme}>
         <StatusBar style="light" />

@@ -20,13 +20,7 @@ export function OverflowMenu({ actions }: { actions: Action[] }) {
   return (
     <>
       <IconAction icon="dots-vertical" label={commonText.more} onPress={() => setOpen(true)} />
-      <Modal
-        visible={open}
-        transparent
-        aria-label={commonText.more}
-        onRequestClose={close}
-        supportedOrientations={['portrait', 'landscape']}
-      >
+      <Modal visible={open} transparent aria-label={commonText.more} onRequestClose={close}>
         <Pressable
           role="button"
           aria-label={commonText.close}

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { space, TOUCH_SIZE } from '@/ui/theme';
 
 import { TextBox } from './TextBox';
+import { Code } from './Typography';
 
 const LINE_HEIGHT = 22;
 
@@ -13,6 +14,7 @@ type Props = ComponentProps<typeof TextBox> & { style?: ViewStyle };
 /** A box for one line of text that grows to show all of it. An unseen copy gives the height. */
 export function WrappingTextBox({ style, contentStyle, ...props }: Props) {
   const [height, setHeight] = useState(TOUCH_SIZE);
+  const withCaret = `${props.value}|`;
   return (
     <View style={style}>
       <Text
@@ -21,7 +23,7 @@ export function WrappingTextBox({ style, contentStyle, ...props }: Props) {
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[styles.text, styles.copy, contentStyle]}
       >
-        {props.value}|
+        {props.code ? <Code>{withCaret}</Code> : withCaret}
       </Text>
       <TextBox
         {...props}

@@ -5,6 +5,8 @@ import { takePrint } from '@/core/review/edits';
 import { REVIEW_FIELDS } from '@/core/review/fields';
 import type { History } from '@/core/review/history';
 import type { ScanRecord } from '@/core/scan';
+import { reviewText } from '@/i18n/review';
+import { Notice } from '@/ui/components/Notice';
 import { PageScroll } from '@/ui/components/PageScroll';
 import { READABLE_WIDTH, space } from '@/ui/theme';
 
@@ -64,6 +66,7 @@ export function RecordBody({ record, history, form, targets }: Props) {
           >
             {!sideBySide && gallery}
             {record.photosRemovedAt && <PhotosRemovedNotice removedAt={record.photosRemovedAt} />}
+            {form.wasRestored && <Notice tone="accent" icon="history" {...reviewText.restored} />}
             <CheckSummary form={form} onShow={showPart} />
             <SameLotNotice scanId={record.id} values={form.values} />
             {REVIEW_FIELDS.map((field) => (

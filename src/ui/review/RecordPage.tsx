@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { REVIEW_FIELDS } from '@/core/review/fields';
 import type { History } from '@/core/review/history';
+import type { Worksheet } from '@/core/review/worksheet';
 import type { ScanRecord } from '@/core/scan';
 import { useSaveWorksheet } from '@/hooks/review';
 import { reviewText } from '@/i18n/review';
@@ -25,8 +26,14 @@ function titleOf({ status, reagentName, catalogNumber }: ScanRecord): string {
   return (status === 'confirmed' && (reagentName ?? catalogNumber)) || reviewText.title;
 }
 
-export function RecordPage({ record, history }: { record: ScanRecord; history: History }) {
-  const form = useReviewForm(record, history.readings);
+interface Props {
+  record: ScanRecord;
+  history: History;
+  unsaved: Worksheet | null;
+}
+
+export function RecordPage({ record, history, unsaved }: Props) {
+  const form = useReviewForm(record, history.readings, unsaved);
   const targets = useFieldTargets();
   const saving = useSaveWorksheet(record.id);
   const guard = useLeaveGuard(form.isEdited);
@@ -48,6 +55,10 @@ export function RecordPage({ record, history }: { record: ScanRecord; history: H
       moveOn();
     };
     saving.mutate({ ...form.sheet, values: form.values }, { onSuccess });
+  }
+  function discardAndLeave() {
+    form.forgetEdits();
+    guard.leave();
   }
   const scanNext = () => router.replace({ pathname: '/new', params: { mode: record.mode } });
 
@@ -79,7 +90,7 @@ export function RecordPage({ record, history }: { record: ScanRecord; history: H
           body={reviewText.unsaved.body}
           onDismiss={guard.stay}
           actions={[
-            { label: reviewText.unsaved.leave, kind: 'dangerLink', onPress: guard.leave },
+            { label: reviewText.unsaved.leave, kind: 'dangerLink', onPress: discardAndLeave },
             { label: reviewText.unsaved.stay, onPress: guard.stay },
           ]}
         />

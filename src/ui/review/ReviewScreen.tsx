@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { useRecordWithHistory } from '@/hooks/review';
+import { useRecordToReview } from '@/hooks/review';
 import { reviewText } from '@/i18n/review';
 import { Page } from '@/ui/components/Page';
 import { LoadFailure, PageMessage, PageSpinner } from '@/ui/components/PageMessage';
@@ -9,8 +9,8 @@ import { RecordPage } from './RecordPage';
 
 export function ReviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, isPending, refetch } = useRecordWithHistory(id);
-  if (data?.record) return <RecordPage key={id} record={data.record} history={data.history} />;
+  const { data, error, isPending, refetch } = useRecordToReview(id);
+  if (data?.record) return <RecordPage key={id} {...data} record={data.record} />;
 
   return (
     <Page title={reviewText.title} exit="back">

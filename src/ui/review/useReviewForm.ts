@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { formatDay } from '@/core/dateDisplay';
 import { checkEntries, type Problem } from '@/core/review/entries';
@@ -7,6 +7,7 @@ import type { KeptReading } from '@/core/review/history';
 import { withLaterReadings } from '@/core/review/mergeReading';
 import { worksheetOf, type Worksheet } from '@/core/review/worksheet';
 import type { ReviewField, ScanField, ScanRecord } from '@/core/scan';
+import { usePutUnsavedEdits } from '@/hooks/review';
 import { useSettings } from '@/hooks/settings';
 
 export type ReviewForm = ReturnType<typeof useReviewForm>;
@@ -14,11 +15,21 @@ export type ReviewForm = ReturnType<typeof useReviewForm>;
 export type Marker = 'doubtful' | 'suggested' | 'missing';
 
 /** The form is the stored record, or the user's edit of it, with any later readings merged in. */
-export function useReviewForm(record: ScanRecord, readings: KeptReading[]) {
+export function useReviewForm(
+  record: ScanRecord,
+  readings: KeptReading[],
+  unsaved: Worksheet | null,
+) {
   const { dateFormat } = useSettings();
-  const [edited, setEdited] = useState<Worksheet | null>(null);
+  const [edited, setEdited] = useState(unsaved);
+  const [wasRestored] = useState(unsaved !== null);
   const [activeField, setActiveField] = useState<ReviewField | null>(null);
   const [saveTried, setSaveTried] = useState(false);
+
+  const putUnsavedEdits = usePutUnsavedEdits(record.id);
+  useEffect(() => {
+    if (edited) putUnsavedEdits(edited);
+  }, [edited, putUnsavedEdits]);
 
   const upToDate = (own: Worksheet | null) =>
     withLaterReadings(own ?? worksheetOf(record), readings);
@@ -42,6 +53,8 @@ export function useReviewForm(record: ScanRecord, readings: KeptReading[]) {
     markerOf,
     fieldsToCheck: REVIEW_FIELDS.filter((field) => ![null, 'missing'].includes(markerOf(field))),
     isEdited: edited !== null,
+    wasRestored,
+    forgetEdits: () => putUnsavedEdits(null),
     activeField,
     setActiveField,
     revealProblems: () => setSaveTried(true),

@@ -7,6 +7,7 @@ const typed = (box, text, format = 'iso') =>
 
 test.each([
   ['lotNumber', ' 0000123456 ', { lotNumber: '0000123456' }],
+  ['lotNumber', 'AB\u200b1234\t', { lotNumber: 'AB1234' }],
   ['quantity', '2,5', { quantity: 2.5, unit: 'g' }],
   ['quantity', '100 UL', { quantity: 100, unit: 'µL' }],
   ['unit', 'ML', { unit: 'mL' }],
@@ -23,6 +24,7 @@ test.each([
 test.each([
   ['quantity', '0', 'notPositive'],
   ['quantity', '-5', 'notPositive'],
+  ['quantity', '5OO', 'notPositive'],
   ['quantity', 'half', 'notPositive'],
   ['quantity', '1,250', 'ambiguousNumber'],
   ['expirationDate', '2026-02-30', 'impossibleDate'],
@@ -38,6 +40,11 @@ test('the display format decides a typed date, and never a printed one', () => {
   expect(typed('expirationDate', '03/04/2026', 'mdy').values.expirationDate).toBe('2026-03-04');
   const printed = sheetRead({ expirationRaw: '03/04/2026' });
   expect(checkEntries(printed, 'dmy').values.expirationDate).toBeNull();
+});
+
+test('a stray space does not clear a marker', () => {
+  const sheet = typeEntry(sheetRead({ uncertain: ['lotNumber'] }), 'lotNumber', 'SLCD1234 ');
+  expect(sheet.notes.lotNumber.doubt).toBe('readerUnsure');
 });
 
 test('a record needs a name or a catalog number', () => {

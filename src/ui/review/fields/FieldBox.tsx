@@ -23,8 +23,8 @@ interface Props {
 
 export function FieldBox({ box, form, targets, inset = 0 }: Props) {
   const field = reviewFieldOf(box);
-  // A name can outrun the box, and must be seen whole to be checked.
-  const Box = box === 'reagentName' || box === 'manufacturer' ? WrappingTextBox : TextBox;
+  // A name or code can outrun the box, and must be seen whole to be checked.
+  const Box = field === 'expirationDate' || field === 'quantity' ? TextBox : WrappingTextBox;
   const isLast = box === 'unit';
 
   return (

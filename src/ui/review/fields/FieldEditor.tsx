@@ -44,7 +44,7 @@ export function FieldEditor({ field, form, images, targets, onShowPlace }: Props
   const image = place && images[place.image];
   const evidence = row && image && { image, place };
   const hasUnit = field === 'quantity';
-  const textWidth = form.textOf(field).length * CHARACTER_WIDTH * fontScale + space.xl;
+  const textWidth = (form.textOf(field).length + 1.5) * CHARACTER_WIDTH * fontScale + space.xl;
   const boxWidth = (row?.width ?? 0) - (hasUnit ? UNIT_BOX_WIDTH + space.sm : 0);
   const room = Math.min(boxWidth - textWidth, WIDEST_INSET);
   const inset = evidence && !largeCrop ? insetCropSize(evidence, room) : undefined;

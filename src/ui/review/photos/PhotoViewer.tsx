@@ -42,7 +42,6 @@ export function PhotoViewer({ images, reply, target, onClose }: Props) {
       onRequestClose={onClose}
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.viewer}>
