@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-/** Garbage is mostly pixel arrays outside the heap; a small nursery has them collected soon. */
-const NURSERY_MB = 1;
+/** Garbage is mostly pixel arrays outside the heap; a small heap has them collected soon. */
+const HEAP = { maxYoungGenerationSizeMb: 1, maxOldGenerationSizeMb: 32 };
 /** One job at work and one ready for each worker. */
 const JOBS_PER_WORKER = 2;
 
@@ -13,7 +13,7 @@ export function startPool<Job, Result>(file: string, workers: number, workerData
     execArgv: [],
     minThreads: workers,
     maxThreads: workers,
-    resourceLimits: { maxYoungGenerationSizeMb: NURSERY_MB },
+    resourceLimits: HEAP,
   });
   // A worker that fails between jobs harms no request, and piscina replaces it.
   pool.on('error', () => {});
