@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { commonText, counted } from './common';
 
 export const scansText = {
   newScan: 'New scan',
@@ -8,14 +8,13 @@ export const scansText = {
     body: 'Photograph a reagent label, and Lotmark turns it into a record to search and export.',
   },
   row: {
-    notRead: 'Not read yet',
     unnamed: 'Unnamed reagent',
     lot: 'Lot',
     noLot: 'No lot number',
     expiry: (day: string) => `Exp ${day}`,
     reading: 'Reading the label',
     ready: 'Ready to extract',
-    offline: 'Will extract when online',
+    offline: commonText.willExtract,
     noRelay: 'Open it to type the record',
     resume: 'Continue',
   },

@@ -50,7 +50,7 @@ export function Page({ title, exit, onExit = leaveScreen, tools, children }: Pro
             {title}
           </Text>
         </View>
-        {tools}
+        <View style={styles.tools}>{tools}</View>
       </View>
       {children}
     </View>
@@ -59,7 +59,21 @@ export function Page({ title, exit, onExit = leaveScreen, tools, children }: Pro
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: space.xs, borderBottomWidth: 1 },
-  title: { flex: 1, minHeight: 50, justifyContent: 'center', paddingHorizontal: space.xs },
+  // With large text the tools take a row of their own, rather than squeeze the title away.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    padding: space.xs,
+    borderBottomWidth: 1,
+  },
+  tools: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  title: {
+    flexGrow: 1,
+    flexBasis: 108,
+    minHeight: 50,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
   titleAlone: { paddingLeft: space.md },
 });

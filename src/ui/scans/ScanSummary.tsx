@@ -10,7 +10,7 @@ import { scansText } from '@/i18n/scans';
 import { Badge } from '@/ui/components/Badge';
 import { ExpiryBadge, StatusBadge } from '@/ui/components/ScanBadges';
 import { Code, MutedText } from '@/ui/components/Typography';
-import { space } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 
 import { MatchExcerpt } from './MatchExcerpt';
 import { UnreadNote } from './UnreadNote';
@@ -27,7 +27,9 @@ function Title({ scan }: Pick<Props, 'scan'>) {
   const title = scan.reagentName ?? (scan.catalogNumber && <Code>{scan.catalogNumber}</Code>);
   if (!title) {
     return (
-      <MutedText variant="bodyLarge">{hasRecord(scan) ? text.unnamed : text.notRead}</MutedText>
+      <MutedText variant="bodyLarge">
+        {hasRecord(scan) ? text.unnamed : commonText.notRead}
+      </MutedText>
     );
   }
   return (
@@ -39,6 +41,8 @@ function Title({ scan }: Pick<Props, 'scan'>) {
 
 export function ScanSummary({ scan, terms, dateFormat }: Props) {
   const { lotNumber, expirationDate } = scan;
+  const colors = useColors();
+  const lotInDoubt = lotNumber !== null && scan.uncertainFields.includes('lotNumber');
   const doubts = countToCheck(scan);
 
   return (
@@ -46,7 +50,7 @@ export function ScanSummary({ scan, terms, dateFormat }: Props) {
       <Title scan={scan} />
       {hasRecord(scan) ? (
         <View style={styles.facts}>
-          <MutedText style={styles.lot}>
+          <MutedText style={[styles.lot, lotInDoubt && { color: colors.warning }]}>
             {lotNumber ? (
               <>
                 {text.lot} <Code>{lotNumber}</Code>

@@ -5,7 +5,7 @@ import type { Column } from '@/core/columns';
 import { formatDay, formatMoment } from '@/core/dateDisplay';
 import type { DateFormat } from '@/core/expiry';
 import { hasRecord, type ListedScan } from '@/core/listedScan';
-import { scansText } from '@/i18n/scans';
+import { commonText } from '@/i18n/common';
 import { tableText } from '@/i18n/table';
 import { ExpiryBadge, StatusBadge } from '@/ui/components/ScanBadges';
 import { Code, MutedText } from '@/ui/components/Typography';
@@ -24,7 +24,7 @@ function textOf({ scan, column, dateFormat }: Props): string | null {
 }
 
 function standInText({ scan, column }: Props): string {
-  if (column.key === 'reagentName' && !hasRecord(scan)) return scansText.row.notRead;
+  if (column.key === 'reagentName' && !hasRecord(scan)) return commonText.notRead;
   // Quoted, so that an unresolved print is not read as a date in the chosen format.
   if (column.key === 'expirationDate' && scan.expirationRaw) {
     return tableText.asPrinted(scan.expirationRaw);

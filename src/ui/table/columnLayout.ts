@@ -6,8 +6,11 @@ const CHARACTER_WIDTHS = { text: 7.5, day: 7.5, number: 7.5, moment: 8.2, code: 
 
 export const TABLE_COLUMNS = SCAN_COLUMNS.filter((column) => !column.exportOnly);
 
+// Long prose takes a second line, so that a phone shows the start of a third column.
+const WIDEST_PROSE = 136;
+
 function textWidth({ kind, width }: Column): number {
-  return width * CHARACTER_WIDTHS[kind];
+  return Math.min(width * CHARACTER_WIDTHS[kind], kind === 'text' ? WIDEST_PROSE : Infinity);
 }
 
 export function tableWidth(fontScale: number): number {
