@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { photoShortfall } from '@/core/photoRules';
 import type { ScanRecord } from '@/core/scan';
 import { awaitsExtraction } from '@/core/status';
