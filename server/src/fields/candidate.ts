@@ -17,6 +17,8 @@ export interface Candidate {
   /** Other readings of the same print. */
   alternatives?: string[];
   barcodeAgrees?: boolean;
+  /** Another photo shows a different value for the field, and may be of another label. */
+  hasOtherLabel?: boolean;
 }
 
 /** A candidate that scores less is not offered at all. */

@@ -44,19 +44,25 @@ export function chooseFields(label: Label, mentions: Mention[]): ChosenFields {
     choice?.chosen && choice.chosen.score >= CONVINCING ? choice.chosen.excerpts : [],
   );
   const [name, maker] = assign([
-    nameCandidates(label, [...taken, ...mentionsScoring(CONVINCING), ...logoLines(label, makers)]),
+    nameCandidates(
+      label,
+      [...taken, ...mentionsScoring(CONVINCING), ...logoLines(label, makers)],
+      makers.some(({ score }) => score >= CONVINCING),
+    ),
     makers,
   ]);
 
-  return {
-    fields: {
-      reagentName: decide('reagentName', name),
-      manufacturer: decide('manufacturer', maker),
-      catalogNumber,
-      lotNumber: decide('lotNumber', lot),
-      expirationRaw: decide('expirationRaw', expiry),
-      quantity: decide('quantity', size),
-    },
-    size: size?.chosen?.size,
+  const fields = {
+    reagentName: decide('reagentName', name),
+    manufacturer: decide('manufacturer', maker),
+    catalogNumber,
+    lotNumber: decide('lotNumber', lot),
+    expirationRaw: decide('expirationRaw', expiry),
+    quantity: decide('quantity', size),
   };
+  // With photos of two bottles, even a value that has no rival may belong to the other one.
+  if (Object.values(fields).some((field) => field?.hasOtherLabel)) {
+    for (const field of Object.values(fields)) if (field) field.doubt = 'viewsDisagree';
+  }
+  return { fields, size: size?.chosen?.size };
 }

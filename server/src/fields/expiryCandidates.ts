@@ -59,14 +59,14 @@ const dayOf = ({ reading }: PrintedDate) =>
       ? reading.dates[0]
       : undefined;
 
-function doubtAbout(label: Label, date: PrintedDate, caption: number): Candidate['doubt'] {
+function doubtAbout(label: Label, date: PrintedDate, isExplained: boolean): Candidate['doubt'] {
   const day = dayOf(date);
   if (!day || day > LATEST_PLAUSIBLE_DAY || /^ ?[,.:/-] ?\d/.test(date.line.text.slice(date.end)))
     return 'unusualShape';
   if (date.text !== textOf(date)) return 'lookAlike';
   if (mayBeCutOff(label, date)) return 'cutOff';
   if (isFaint(date, NEEDED_CONFIDENCE)) return 'faint';
-  return caption < 0.6 ? 'noCaption' : undefined;
+  return isExplained ? undefined : 'noCaption';
 }
 
 export function expiryCandidates(label: Label, claims: BarcodeClaim[]): Candidate[] {
@@ -80,6 +80,11 @@ export function expiryCandidates(label: Label, claims: BarcodeClaim[]): Candidat
   return dates.map((date) => {
     const [value, day] = [date.text, dayOf(date)];
     const captions = captionsOn(label, date, ['expiry']);
+    const laterOfTwo = days.some((other) => day && other < day);
+    const earlierOfTwo = days.some((other) => day && other > day);
+    // Beside the factory and hourglass symbols, dates are printed year first.
+    const isBesideSymbols =
+      laterOfTwo && days.length === 2 && /^20\d\d-/.test(value) && !captions.otherCaption;
     const score = weigh(WEIGHTS, {
       ...captions,
       barcode: barcodeVerdict('expirationRaw', value, claims).agrees,
@@ -89,12 +94,17 @@ export function expiryCandidates(label: Label, claims: BarcodeClaim[]): Candidat
         12,
         3,
       ),
-      laterOfTwo: days.some((other) => day && other < day),
-      earlierOfTwo: days.some((other) => day && other > day),
+      laterOfTwo,
+      earlierOfTwo,
       implausible: !day || day > LATEST_PLAUSIBLE_DAY,
       garbled: ramp(clarityOf(date), 0.9, 0.6),
       remote: date.line.remoteness,
     });
-    return { value, excerpts: [date], score, doubt: doubtAbout(label, date, captions.caption) };
+    return {
+      value,
+      excerpts: [date],
+      score,
+      doubt: doubtAbout(label, date, captions.caption >= 0.6 || isBesideSymbols),
+    };
   });
 }

@@ -63,6 +63,7 @@ export function settle(
   );
   return {
     ...chosen,
+    hasOtherLabel: field !== 'manufacturer' && elsewhere.length > 0,
     doubt:
       disputed.length > 0
         ? 'viewsDisagree'

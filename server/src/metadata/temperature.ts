@@ -39,5 +39,10 @@ export function storageTemperatureIn(text: string): string | undefined {
     besideSymbol(runs) ??
     INSTRUCTIONS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean) ??
     runs.find((run) => COLD.test(run));
-  return printed?.trim().replace(new RegExp(`(?<=\\d)(?! ?°F)${DEGREES}`, 'gi'), '°C');
+  // Nothing is kept at exactly 8 °C: that is a fridge's upper limit, and the lower one was lost.
+  if (!printed || /^\+? ?8 ?[°º℃]+ ?C?$/i.test(printed.trim())) return undefined;
+  return printed
+    .trim()
+    .replace(/ ?(?:\.(?!\d)[. ]*|…) ?(?=[-+\d])/, ' to ')
+    .replace(new RegExp(`(?<=\\d)(?! ?°F)${DEGREES}`, 'gi'), '°C');
 }

@@ -70,6 +70,8 @@ test('never gives one code to two fields', () => {
 
 test('keeps all of a code that has spaces or a caption’s letters in it', () => {
   assert.equal(under('REF 11 583 247 001').catalogNumber, '11 583 247 001');
+  assert.equal(under('Lot 3847 KTMB').lotNumber, '3847 KTMB');
+  assert.equal(under('REFAB-557-214').catalogNumber, 'AB-557-214');
   assert.equal(under('REF 25-774-CI').catalogNumber, '25-774-CI');
   assert.equal(under('Lot No. 3847 2259-4').lotNumber, '3847 2259-4');
 });

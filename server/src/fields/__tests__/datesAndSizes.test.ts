@@ -24,9 +24,10 @@ test('takes no other date for the expiry', () => {
   }
 });
 
-test('takes the later of two dates marked only by symbols, with a doubt', () => {
-  assert.deepEqual(expiryIn('2024-06\n2027-12'), ['2027-12', 'noCaption']);
-  assert.deepEqual(expiryIn('2027-12\n2024-06'), ['2027-12', 'noCaption']);
+test('takes the later of two dates marked only by symbols, and doubts a lone one', () => {
+  assert.deepEqual(expiryIn('2024-06\n2027-12'), ['2027-12', undefined]);
+  assert.deepEqual(expiryIn('2027-12\n2024-06'), ['2027-12', undefined]);
+  assert.deepEqual(expiryIn('2027-12'), ['2027-12', 'noCaption']);
 });
 
 test('mends a misread date in the open, and doubts one that is not in the calendar', () => {

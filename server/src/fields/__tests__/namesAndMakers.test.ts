@@ -20,6 +20,16 @@ test('joins a name that wraps or hyphenates, but not its translations', () => {
   assert.equal(nameIn('^Acide formique\n^Formic acid\n^Ácido fórmico'), 'Formic acid');
 });
 
+test('joins a loosely set or smaller second line, but never across another line', () => {
+  assert.equal(nameIn('!Lithium\n\n\n!Bromide'), 'Lithium Bromide');
+  assert.equal(nameIn('!ZINC BROMIDE\n^ANHYDROUS'), 'ZINC BROMIDE ANHYDROUS');
+  assert.equal(nameIn('^Zinc bromide\nLot K48273\n^Powder'), 'Zinc bromide');
+});
+
+test('prefers a coined headline to its description', () => {
+  assert.equal(nameIn('!LYSOPAK XR\nDiluent for analyzers\n^Sysmex'), 'LYSOPAK XR');
+});
+
 test('places a wrapped name over all its lines', () => {
   const { evidence, lines } = read('^Lithium\n^tetraborate');
   const [topLeft, , bottomRight] = evidence.reagentName.place.corners;

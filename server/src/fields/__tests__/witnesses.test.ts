@@ -53,6 +53,11 @@ test('views vote, and a close vote is flagged with both readings', () => {
   assert.deepEqual(lotOf(readPhotos(...views)), ['K48273', 'viewsDisagree', 'K48278']);
 });
 
+test('a lot with no rival is still flagged when the photos are of two labels', () => {
+  const other = photoOfLabel('^Boric acid\nCat. No. 90346\nKeep out of reach');
+  assert.deepEqual(lotOf(readPhotos(other, other, withLot('K48273'))), ['K48273', 'viewsDisagree']);
+});
+
 test('photos of two different labels are flagged and never blended', () => {
   const other = photoOfLabel('^Boric acid\nCat. No. 90346\nLot TX-5529\nStore in a dry place');
   const reading = readPhotos(withLot('K48273', gs1('10K48273')), other, withLot('K48273'));

@@ -44,10 +44,11 @@ function fromForm(code: PrintedCode, text: string, caption: number) {
     short: ramp(characters, 4, 2),
     noDigit: digits === 0 && !MNEMONIC.test(text),
     smallLetters: /[A-Z].*[a-z]/.test(text) && !packSuffix,
-    looseGroups: / \S{7}| \D{3}/.test(text) || (/ \D| \S{6}/.test(text) && 1 - 0.7 * caption),
+    looseGroups: / \S{7}| \D{5}/.test(text) || (/ \D| \S{6}/.test(text) && 1 - 0.7 * caption),
     decoy: code.isDecoy,
     date: code.isDate,
     partial: code.isPartial,
+    inBrackets: code.line.text[code.start - 1] === '(',
   };
 }
 

@@ -14,7 +14,7 @@ interface CodeReading {
 }
 
 /** A wrong lot is the costliest mistake, so a lot has to be the clearest. */
-const NEEDED_CONFIDENCE = { lot: 0.9, catalog: 0.75 };
+const NEEDED_CONFIDENCE = { lot: 0.85, catalog: 0.75 };
 const SURE_CAPTION = 0.6;
 
 /** Why a person should compare this code with the label, if they should. */
@@ -28,7 +28,7 @@ export function codeDoubt(
   const hasShape = fitsShape(value, shapes);
   const suffix = packSuffixOf(value);
   // Makers keep O and I out of catalog numbers, so there only a letter is suspect.
-  const twins = twinReadings(value).filter(
+  const twins = twinReadings(code).filter(
     (twin) => kind === 'lot' || digitsIn(twin) > digitsIn(value),
   );
   const alternatives = [...runnerUpReadings(code), ...twins].filter(
@@ -40,7 +40,7 @@ export function codeDoubt(
   if (isFaint(code, NEEDED_CONFIDENCE[kind])) return { doubt: 'faint' };
   if (caption < SURE_CAPTION && (kind === 'lot' || !(hasShape || suffix)))
     return { doubt: 'noCaption' };
-  const isOdd = shapes.length > 0 || code.isDecoy || /[a-z].*[A-Z]|[A-Z].*[a-z]/.test(value);
+  const isOdd = shapes.length > 0 || code.isDecoy || /[a-z].*[A-Z]|[A-Z].*[a-z]| [A-Z]/.test(value);
   const mayGoOn =
     code.isPartial || /^[^\s,;)\]]/.test(code.line.text.slice(code.end).replace(/^\.$/, ''));
   return (isOdd && !hasShape) || mayGoOn ? { doubt: 'unusualShape' } : {};

@@ -1,3 +1,4 @@
+import type { Span } from '@/core/contract';
 import { findPrintedDates } from '@/core/expiry';
 import { findPrintedSizes } from '@/core/quantity';
 
@@ -5,7 +6,7 @@ import { NOT_A_CODE, NUMBERS_IN_CONTEXT } from '../../knowledge/decoys';
 import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { listedWord } from '../wording/lexicon';
-import { blanked, covers, overlaps, spansOf } from '../wording/spans';
+import { blanked, covers, lengthOf, overlaps, spansOf } from '../wording/spans';
 
 /** A run of print that has the form of a code. */
 export interface PrintedCode extends Excerpt {
@@ -13,7 +14,7 @@ export interface PrintedCode extends Excerpt {
   /** It has the form or the setting of some other number: CAS, phone, formula, size. */
   isDecoy: boolean;
   isDate: boolean;
-  /** More groups of digits stand right beside it. */
+  /** More groups of characters stand right beside it. */
   isPartial: boolean;
   /** How many words share its line, captions aside. */
   wordsAround: number;
@@ -27,7 +28,7 @@ const MOST_GROUPS = 4;
 
 const spellsWord = (text: string) => text.match(/[A-Z]{5,}/g)?.some(listedWord) ?? false;
 
-function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
+function codesIn(line: LabelLine, { captions, wording }: Label): PrintedCode[] {
   // A letter pair such as "BN" or "UN" may be a caption or the start of a code.
   const clear = onLine(line, captions).filter(
     ({ certainty, end }) => certainty > 0.8 || !/^\w-?\w/.test(line.text.slice(end - 1)),
@@ -48,10 +49,16 @@ function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
     const [left, right] = [tokens[index], tokens[index + 1]];
     return Boolean(left && right && rest.slice(left.end, right.start) === ' ');
   };
-  const isDigitGroup = (index: number) => {
+  const isLastLetterGroup = (token: Span) =>
+    token.end === rest.length &&
+    lengthOf(token) <= 4 &&
+    !onLine(line, wording).some((word) => overlaps(word, token));
+  const isGroup = (index: number) => {
     const token = tokens[index];
     return Boolean(
-      token && /\d|^[A-Z]{1,2}$/.test(token.text) && !dates.some((date) => overlaps(date, token)),
+      token &&
+      (/\d|^[A-Z]{1,2}$/.test(token.text) || isLastLetterGroup(token)) &&
+      !dates.some((date) => overlaps(date, token)),
     );
   };
 
@@ -68,9 +75,7 @@ function codesIn(line: LabelLine, { captions }: Label): PrintedCode[] {
           NOT_A_CODE.some((form) => form.test(text)) ||
           others.some((o) => overlaps(o, span)),
         isDate: dates.some((date) => covers(date, span) || (extra > 0 && overlaps(date, span))),
-        isPartial:
-          (adjoin(first - 1) && isDigitGroup(first - 1)) ||
-          (adjoin(last) && isDigitGroup(last + 1)),
+        isPartial: (adjoin(first - 1) && isGroup(first - 1)) || (adjoin(last) && isGroup(last + 1)),
         wordsAround,
       });
       if (!adjoin(last)) break;

@@ -1,10 +1,12 @@
 import { SIMILAR_CHARACTERS, TWIN_CHARACTERS } from '../../knowledge/lookAlikes';
-import type { Excerpt } from '../label/excerpt';
-import { clearestSighting } from '../label/legibility';
+import { textOf, type Excerpt } from '../label/excerpt';
+import { clearestSighting, isFaint } from '../label/legibility';
 import { spansOf } from '../wording/spans';
 
 /** A runner-up that the model gives this much belief is worth offering. */
 const LIKELY_RUNNER_UP = 0.04;
+/** A 1 read this surely has a flag that no I has. Nothing like it tells a 0 from an O. */
+const PLAIN_ONE = 0.995;
 const LONGEST_CODE = 24;
 /** A twin where letters meet digits or between marks, a lone leading zero, or a stray small letter. */
 const OPEN_TWIN = /(?<=[A-Z])[01]|[01](?=[A-Z])|(?<=\d)[OI]|[OI](?=\d)|\b[0OI]\b|^0(?=[1-9])|[ol]/g;
@@ -45,8 +47,14 @@ export function readingThatFits(code: string, shapes: RegExp[]): string | undefi
 }
 
 /** Readings with a twin character swapped, where nothing in the code tells which it is. */
-export function twinReadings(code: string): string[] {
-  return spansOf(OPEN_TWIN, code).flatMap(({ start }) => swapsAt(code, start, TWIN_CHARACTERS));
+export function twinReadings(code: Excerpt): string[] {
+  const text = textOf(code);
+  const isPlainOne = (index: number) =>
+    text[index] === '1' &&
+    !isFaint({ ...code, start: code.start + index, end: code.start + index + 1 }, PLAIN_ONE);
+  return spansOf(OPEN_TWIN, text).flatMap(({ start }) =>
+    isPlainOne(start) ? [] : swapsAt(text, start, TWIN_CHARACTERS),
+  );
 }
 
 /** Readings with one character swapped for the model's second choice, likeliest first. */

@@ -12,6 +12,7 @@ const EITHER_CODE = {
   nearMakerShape: 1.3,
   decoy: -4.5,
   partial: -1,
+  inBrackets: -1,
   /** Its groups look more like separate codes than like one with spaces in it. */
   looseGroups: -2.5,
   short: -2.5,

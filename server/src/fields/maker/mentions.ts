@@ -1,4 +1,3 @@
-import { TRADE_WORDS } from '../../knowledge/companies';
 import type { Maker } from '../../knowledge/makers/maker';
 import { rawSpanOf } from '../../transcript/places';
 import type { Excerpt } from '../label/excerpt';
@@ -6,7 +5,8 @@ import type { Label } from '../label/label';
 import { lookUpWord } from '../wording/lexicon';
 import { phraseFinder, type FoundPhrase } from '../wording/phraseFinder';
 import { bonesOf } from '../wording/skeleton';
-import { overlaps } from '../wording/spans';
+import { blanked, overlaps } from '../wording/spans';
+import { findCompanyWords } from './companies';
 
 interface Listing {
   maker: Maker;
@@ -16,13 +16,12 @@ interface Listing {
 
 export type Mention = Excerpt & FoundPhrase<Listing>;
 
-const tradeWords = new Set(TRADE_WORDS.map(bonesOf));
-
-/** "Reagent", "Biochem" and two short words in a row are no slips for a maker one letter away. */
-const isChanceLikeness = (text: string) =>
-  tradeWords.has(bonesOf(text)) ||
-  lookUpWord(text)?.isGuess === false ||
-  (/\n| {2}/.test(text) && text.length < 12);
+/** "Reagent", "para Laboratorios" and two short lines are no slips for a maker a letter away. */
+function isChanceLikeness(text: string): boolean {
+  const ownLetters = bonesOf(blanked(text, findCompanyWords(text))).length;
+  const spansLines = /\n| {2}/.test(text);
+  return ownLetters < (spansLines ? 9 : 5) || lookUpWord(text)?.isGuess === false;
+}
 
 /** Finds where a label names a maker of the table. A logo set in two lines is a mention in each. */
 export function mentionFinder(makers: Maker[]) {

@@ -12,6 +12,12 @@ import { isForeign, isUnfinished, joined } from './wrapping';
 /** For numbers and unknown words. The vocabulary vouches for the rest. */
 const NEEDED_CONFIDENCE = 0.85;
 
+/** "Potassium" or "Reagent" alone is more likely a scrap of a name than all of one. */
+export function isScrap(name: Piece[]): boolean {
+  const text = joined(name);
+  return !/[\d\s-]/.test(text) && (isUnfinished(text) || lookUpWord(text)?.kind === 'product');
+}
+
 /** Why a person should compare this name with the label, if they should. */
 export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined {
   const words = name.flatMap((piece) => piece.words);
@@ -28,11 +34,7 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
 
   // Strokes read as letters are easily miscounted, and iron(II) is not iron(III).
   if (/\(I*[l1i][Il1i]*\)/.test(joined(name))) return 'lookAlike';
-  if (
-    words.some(({ text, known }) => known?.isGuess && known.spelling !== text) ||
-    name.some(isHardToRead)
-  )
-    return 'faint';
+  if (name.some(isHardToRead)) return 'faint';
   if (
     isUnfinished(joined(name)) ||
     / [a-z]{1,2}$/.test(joined(name)) ||
@@ -40,14 +42,10 @@ export function nameDoubt(label: Label, name: Piece[]): DoubtReason | undefined 
   )
     return 'cutOff';
   // Only grammar and vocabulary tell where a name begins and ends.
-  const isSurelyJoined = name.every((piece, index) => {
-    const previous = name[index - 1];
-    return (
-      !previous ||
-      isUnfinished(previous.text) ||
-      (piece.words.length === 1 && knownShare(piece.words) === 1)
-    );
-  });
-  const isFamiliar = knownShare(words) > 0.7 && !words.some(({ known }) => known?.isGuess);
-  return isSurelyJoined && isFamiliar ? undefined : 'readerUnsure';
+  const isSurelyJoined =
+    knownShare(words) === 1 || name.slice(0, -1).every(({ text }) => isUnfinished(text));
+  const isFamiliar =
+    knownShare(words) > 0.7 &&
+    !words.some(({ text, known }) => known?.isGuess && known.spelling === text);
+  return isSurelyJoined && isFamiliar && !isScrap(name) ? undefined : 'readerUnsure';
 }

@@ -26,9 +26,9 @@ export interface Piece extends Excerpt {
 /** A purity and all after it. A lower percentage is a strength, which belongs to the name. */
 const PURITY = /(?:[,;] ?|[≥>]=? ?|\bmin\.? ?|\b(?=9[7-9]))[\d.,+ -]*\d\+? ?%.*/gi;
 const DETAILS = /\bfor \d.*|, ?\d[\d.,± ]*(?:[mµu]?g|U) ?\/.*|\bw\/o? .*/g;
-const TRADE_MARK = /[®™©@?"]|(?<=\p{Ll}) ?T ?M\b| TM\b/gu;
+const TRADE_MARK = /[®™©@?"]|(?<=\p{Ll}) ?T ?M\b| TM\b|(?<=\p{L}{3})TM(?=\d)/gu;
 const RUN = /[\p{L}\d([][^\t]*[\p{L}\d)\]%+-]/gu;
-const MEASURED = /[<≤=]|\b0[.,]0\d* ?%|\bmax\b|\b[mfp]\.[mw]\.|^\d\. ?[a-z]|\.{3}|\[[+-]\]/i;
+const MEASURED = /[<≤=]|^±|\b0[.,]0\d* ?%|\bmax\b|\b[mfp]\.[mw]\.|^\d\. ?[a-z]|\.{3}|\[[+-]\]/i;
 /** In print this large, a word such as "Dissolved" or "Density" may well be part of a name. */
 const HEADLINE_SIZE = 1.1;
 const BEYOND_DOUBT = 0.97;

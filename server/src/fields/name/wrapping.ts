@@ -1,6 +1,6 @@
 import { sharedWidth, type Box } from '../../transcript/geometry';
 import { bestBy } from '../../transcript/statistics';
-import { boxPairs, wholeOf } from '../label/excerpt';
+import { boxPairs, wholeOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import { bonesOf } from '../wording/skeleton';
 import { knownShare, type NameWord } from './nameWords';
 import type { Piece } from './pieces';
@@ -22,7 +22,7 @@ function stepTo(last: Box, next: Box): number {
   const [drop, gap] = [(next.middle - last.middle) / height, (next.left - last.right) / height];
   if (Math.abs(drop) < 0.4) return gap > -0.5 && gap < 1.1 ? 0 : Infinity;
   const narrower = Math.min(last.right - last.left, next.right - next.left);
-  return drop > 0 && drop < 1.8 && sharedWidth(last, next) > 0.4 * narrower ? drop : Infinity;
+  return drop > 0 && drop < 2.5 && sharedWidth(last, next) > 0.4 * narrower ? drop : Infinity;
 }
 
 const stemsOf = (words: NameWord[]) =>
@@ -40,8 +40,9 @@ function restates(name: Piece[], next: Piece): boolean {
 function continues(name: Piece[], last: Piece, next: Piece): boolean {
   const sizeRatio = next.line.size / last.line.size;
   const between = last.line.text.slice(last.end) + next.line.text.slice(0, next.start);
-  if (/[\p{L}\d]/u.test(between) || sizeRatio < 0.6 || sizeRatio > 1.5) return false;
-  if (/(?:-|\bd[ei])$/i.test(last.text)) return true;
+  if (/[\p{L}\d]/u.test(between) || sizeRatio < 0.6 || sizeRatio > 1.6) return false;
+  if (/(?:-|\bd[ei])$/i.test(last.text) || (/buffer/i.test(last.text) && /^pH/.test(next.text)))
+    return true;
   const words = name.flatMap((piece) => piece.words);
   if (isUnfinished(last.text) && knownShare(last.words) > 0.3 && next.words[0]?.known)
     return words.length === 1 ? !isForeign(next) : !restates(name, next);
@@ -50,7 +51,8 @@ function continues(name: Piece[], last: Piece, next: Piece): boolean {
   if (!isOneName || sizeRatio > 1.25 || next.clarity < 0.75) return false;
   // "Kit", "Agar" or "Solution" ends a name, even where it is set a little smaller.
   const endsName = next.words.at(-1)?.known?.kind === 'product' && /^\P{Ll}/u.test(next.text);
-  if (endsName && next.words.length <= 2) return true;
+  const isForm = next.words.every(({ known }) => known?.kind === 'form');
+  if ((endsName || isForm) && next.words.length <= 2) return true;
   const isDescription = /^\p{Ll}.*,/u.test(next.text);
   return (
     sizeRatio > 0.83 &&
@@ -60,14 +62,20 @@ function continues(name: Piece[], last: Piece, next: Piece): boolean {
 }
 
 /** The piece and those that carry its name on, along the row and over the next lines. */
-export function wrappedFrom(first: Piece, pieces: Piece[]): Piece[] {
+export function wrappedFrom(first: Piece, pieces: Piece[], lines: LabelLine[]): Piece[] {
   const name = [first];
   for (const last of name) {
+    const step = (other: Excerpt) =>
+      Math.min(...boxPairs(wholeOf(last.line), other).map((boxes) => stepTo(...boxes)));
     const next = bestBy(
       pieces.filter(({ line }) => !name.some((piece) => piece.line === line)),
-      (piece) => -Math.min(...boxPairs(wholeOf(last.line), piece).map((boxes) => stepTo(...boxes))),
+      (piece) => -step(piece),
     );
-    if (next && name.length < MOST_LINES && continues(name, last, next)) name.push(next);
+    if (!next || name.length === MOST_LINES || !continues(name, last, next)) break;
+    // An unknown word set well above a name is likelier a logo than its first line.
+    if (knownShare(last.words) === 0 && step(next) > 1.8) break;
+    const steps = lines.filter(({ text }) => text.length > 2).map((line) => step(wholeOf(line)));
+    if (!steps.some((between) => between > 0 && between < step(next) - 0.6)) name.push(next);
   }
   return name;
 }

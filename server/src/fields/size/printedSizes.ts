@@ -46,7 +46,7 @@ const legible = (text: string) =>
     .replace(/\b(?:\d|S(?=[0O]))[\dO]+(?= ?(?:[mk]?[gl]|gms?)\b)/gi, (amount) =>
       amount.replace(/o/gi, '0').replace(/s/i, '5'),
     )
-    .replace(/(?<=\d ?[mµu])[I1|](?![\w/])|(?<=\d ?)I(?=trs?\b|it)/g, 'l')
+    .replace(/(?<=\d ?[mµu])[I1|](?![\w/])|(?<=\d ?)I(?=trs?\b|it|bs?\b)/g, 'l')
     .replace(/\b[Il](?= ?[kK][gG]\b)/g, '1');
 
 function withLostPrefix(size: SizeOnLabel, { rawText }: Label): SizeOnLabel {

@@ -92,7 +92,11 @@ function systematicName(word: string): KnownWord | undefined {
 }
 
 function misreadWord(word: string): KnownWord | undefined {
-  const near = nearestTo(wholeWords, bonesOf(word), slipsAllowedIn(word.length + 2));
+  const near = nearestTo(
+    wholeWords,
+    bonesOf(word.replace('rn', 'm')),
+    slipsAllowedIn(word.length + 2),
+  );
   // Blur turns "hydroxide" into "hydroxde", but never "insulin" into "inulin".
   const blurred = near.filter(({ spelling }) => outlineOf(spelling) === outlineOf(word));
   const [like, rival] = blurred.length > 0 || word.length <= 6 ? blurred : near;

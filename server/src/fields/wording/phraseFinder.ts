@@ -15,7 +15,7 @@ export interface FoundPhrase<T> extends Span {
 /** Phrases this long do not turn up by chance, so they are found even inside glued words. */
 const UNMISTAKABLE_LENGTH = 9;
 const WITHIN_WORD = /^(?:\p{Ll}\p{Ll}|\p{Lu}\p{Lu}|\p{Lu}\p{Ll}|\d\d)$/u;
-const GLUED_CODE = /^[A-Z]{0,4}\d/;
+const GLUED_CODE = /^[A-Z]{0,4}-?\d/;
 
 const isWordEdge = (text: string, index: number) =>
   index === 0 || !WITHIN_WORD.test(text.slice(index - 1, index + 1));

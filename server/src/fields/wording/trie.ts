@@ -51,9 +51,8 @@ function walk<T>(search: Search<T>, node: Trie<T>, end: number, slips: number) {
   const goesOn = end < text.length;
   if (goesOn && end > start && node.branches.size > 0) walk(search, node, end + 1, slips + 1);
   for (const branch of node.branches.values()) {
-    if (branch === exact) continue;
     walk(search, branch, end, slips + 1);
-    if (goesOn) walk(search, branch, end + 1, slips + 1);
+    if (goesOn && branch !== exact) walk(search, branch, end + 1, slips + 1);
   }
 }
 

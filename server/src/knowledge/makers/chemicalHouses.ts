@@ -76,7 +76,9 @@ export const CHEMICAL_HOUSES: Maker[] = [
   },
   {
     name: 'VWR',
-    aliases: phrases('VWR Chemicals, VWR International, VWR Life Science'),
+    aliases: phrases(
+      'VWR Chemicals, VWR International, VWR Life Science, VWR Prolabo, BDH Prolabo',
+    ),
     signs: phrases('NORMAPUR, RECTAPUR, HiPerSolv, TITRINORM, Geldenaaksebaan'),
     ...VWR_CODES,
   },

@@ -18,7 +18,7 @@ export const PRODUCT_WORDS = words(`
   decolorizer staining stripping resuspension neutralization dilution enrichment growth basal
   triple sugar coliform salmonella shigella listeria anaerobic viability proliferation
   quantification expression recovery cleanup viral nucleic tissue stem fluorescent fluorescence pathogen
-  covid sars influenza malaria dengue pregnancy grouping real time one step hot start`);
+  covid sars influenza malaria dengue pregnancy grouping real time one step hot start IgG IgM`);
 
 /** Words that qualify a name and follow it, but name nothing by themselves. */
 export const FORM_WORDS = words(`

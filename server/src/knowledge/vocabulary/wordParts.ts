@@ -22,7 +22,7 @@ export const AFFIXES = words(`
 /** Endings that mark an unlisted word as a substance. */
 export const SUBSTANCE_ENDINGS = words(`
   ase ose ide ate ite ine ene ane one ole ol yl ium mycin cillin azole tinib mab arin erin icin idin
-  onin ulin`);
+  onin ulin profen statin pril sartan azepam oxacin formin`);
 
 /** Words of names in other languages. Where a label has it, the English name is preferred. */
 export const FOREIGN_WORDS = words(`

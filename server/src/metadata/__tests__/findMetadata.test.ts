@@ -58,10 +58,17 @@ describe('storage', () => {
     'Bei +2 bis +8°C lagern': 'Storage: +2 bis +8°C',
     '2~8℃避光保存': 'Storage: 2~8°C, protect from light',
     'Store at:  8°C\n2°C': 'Storage: 2°C to 8°C',
+    'Storage 15° . .. 30°C': 'Storage: 15° to 30°C',
     '-15°C\n-25°C': 'Storage: -25°C to -15°C',
     'Store at room temperature under argon': 'Storage: Room temperature, under inert gas',
   });
-  ignores('m.p. 167-172°C', 'Store at +15°C to +2', 'Do not store at -20°C', '15°C\n-25°C');
+  ignores(
+    'm.p. 167-172°C',
+    'Store at:  8°C',
+    'Store at +15°C to +2',
+    'Do not store at -20°C',
+    '15°C\n-25°C',
+  );
 });
 
 describe('purity and concentration', () => {
