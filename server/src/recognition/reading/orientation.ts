@@ -1,17 +1,17 @@
 import { bestBy, sum } from '../../transcript/statistics';
 import { directionOf, slendernessOf, turnedOver, type Ribbon } from '../geometry/ribbon';
 import { surenessOf, weightOf, type Read, type Reading } from './glyphs';
-import { FIRST_TAKE } from './retakes';
+import { firstTake } from './retakes';
 
 const VOTERS = 5;
 /** In ribbon heights: long enough to make nonsense upside down, short enough to be cheap. */
 const IDEAL_VOTER_LENGTH = 7;
 /** Upside-down print is never read this surely, apart from a few digits. */
-const SURE_VOTE = 0.93;
+const SURE_VOTE = 0.88;
 /** Photos are mostly upright, so a carton that lies behind the label does not turn them. */
 const UPRIGHT_ADVANTAGE = 2;
 /** A line that reads worse is tried against its label's direction, where it must read far better. */
-const SURE = 0.75;
+const SURE = 0.6;
 const UPSIDE_DOWN_HANDICAP = 3;
 const MIN_HEIGHT_TO_TURN = 20;
 const MAX_LENGTH_TO_TURN = 10;
@@ -44,7 +44,10 @@ export function createOrienter(read: Read) {
   async function readToward(found: Ribbon, direction: number): Promise<Reading> {
     const way = agreement(found, direction) >= 0 ? 'forward' : 'back';
     const ribbon = way === 'forward' ? found : turnedOver(found);
-    const reading = done[way].get(found) ?? { ribbon, glyphs: await read(ribbon, FIRST_TAKE) };
+    const reading = done[way].get(found) ?? {
+      ribbon,
+      glyphs: await read(ribbon, firstTake(ribbon)),
+    };
     done[way].set(found, reading);
     return reading;
   }

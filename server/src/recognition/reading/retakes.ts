@@ -1,10 +1,16 @@
 import { clamp } from '../geometry/area';
-import { directionOf, slendernessOf } from '../geometry/ribbon';
+import { directionOf, slendernessOf, type Ribbon } from '../geometry/ribbon';
 import type { Take } from '../pixels/strip';
 import { consensus } from './consensus';
 import { confidencesOf, inkOf, surenessOf, textOf, type Read, type Reading } from './glyphs';
 
-export const FIRST_TAKE: Take = { padding: 1.12, stretch: 1.1 };
+/** In ribbon heights. Longer lines are prose: most of the work, so they are drawn narrower. */
+export const PROSE_LENGTH = 13;
+
+export const firstTake = (ribbon: Ribbon): Take => ({
+  padding: 1.12,
+  stretch: slendernessOf(ribbon) > PROSE_LENGTH ? 0.95 : 1.1,
+});
 
 /** `pitch` is the width given to each character, in strip heights. */
 const SECOND_TAKE = { padding: 1.3, pitch: 0.48 };

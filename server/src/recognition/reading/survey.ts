@@ -4,12 +4,14 @@ import { cornersOf, coveredShare, slendernessOf, type Ribbon } from '../geometry
 import type { TextLine } from '../types';
 import { surenessOf, textOf, weightOf, type Read, type Reading } from './glyphs';
 import { createOrienter } from './orientation';
-import { retakeIfDoubtful } from './retakes';
+import { PROSE_LENGTH, retakeIfDoubtful } from './retakes';
 import { restoreTrademarks } from './trademarks';
 
 /** More than any label has: these bound the work on a photo of a newspaper, or of gravel. */
 const MAX_LINES = 250;
 const MAX_CLOSE_UPS = 30;
+/** In pixels. Lower prose comes out as nonsense, at great cost. */
+const MIN_PROSE_HEIGHT = 8;
 const LEGIBLE = 0.5;
 /** A ribbon that reads worse than this, and has the pixels for two lines, may hold two. */
 const GARBLED = 0.65;
@@ -22,6 +24,9 @@ function toLine({ ribbon, ...reading }: Reading): TextLine {
   return { text: textOf(glyphs), glyphs, corners: cornersOf(ribbon), height: ribbon.height };
 }
 
+const mayBeLegible = (ribbon: Ribbon) =>
+  ribbon.height >= MIN_PROSE_HEIGHT || slendernessOf(ribbon) <= PROSE_LENGTH;
+
 const deservesCloseUp = ({ ribbon, glyphs }: Reading) =>
   surenessOf(glyphs) < GARBLED &&
   ribbon.height >= MIN_HEIGHT_OF_TWO_LINES &&
@@ -29,7 +34,9 @@ const deservesCloseUp = ({ ribbon, glyphs }: Reading) =>
 
 /** Finds the print and the direction in which it reads. `readLines` then reads it, in no order. */
 export async function surveyPrint(finder: PrintFinder, read: Read) {
-  const tallestFirst = (await finder.findAll()).sort((a, b) => b.height - a.height);
+  const tallestFirst = (await finder.findAll())
+    .filter(mayBeLegible)
+    .sort((a, b) => b.height - a.height);
   const ribbons = tallestFirst.slice(0, MAX_LINES);
   const orienter = createOrienter(read);
   const direction = await orienter.findDirection(ribbons);
