@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 
 import type { Span } from './contract';
 import { BARE_LAYOUTS, DISTINCT_LAYOUTS, type PartOrder } from './dateLayouts';
+import { matchesOf } from './matches';
 import { MONTH_BY_NAME } from './monthNames';
 import { plainPrint } from './plainPrint';
 
@@ -121,7 +122,7 @@ export function findPrintedDates(line: string): FoundDate[] {
   const plain = plainPrint(line);
   if (!/\d\d/.test(plain)) return [];
   const candidates = WITHIN_LINE.flatMap(({ pattern, orders }) =>
-    [...plain.matchAll(pattern)].flatMap((match) => {
+    matchesOf(pattern, plain).flatMap((match) => {
       const [printed, ...parts] = match;
       const reading = readingOf(asPrinted(meaningsOf(match, orders), printed), printed);
       const inFull = parts.length === 3 && /^\d{4}[^\d ]|\D\d{4}$/.test(printed);

@@ -13,7 +13,7 @@ export interface Frame extends Size {
 
 const QUARTER_TURN = Math.PI / 2;
 
-export function turn([x, y]: Point, angle: number): Point {
+export function turned([x, y]: Point, angle: number): Point {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   return [x * cos - y * sin, x * sin + y * cos];
 }
@@ -31,13 +31,13 @@ function printAngle(places: Place[], photo: Size): number {
 }
 
 function frameAround(points: Point[], photo: Size, angle: number, margin: number): Frame {
-  const level = points.map((point) => turn(inPixels(point, photo), -angle));
+  const level = points.map((point) => turned(inPixels(point, photo), -angle));
   const xs = level.map(([x]) => x);
   const ys = level.map(([, y]) => y);
   const [left, top] = [Math.min(...xs), Math.min(...ys)];
   const [width, height] = [Math.max(...xs) - left, Math.max(...ys) - top];
   const padding = Math.max(1, 2 * margin * Math.min(width, height));
-  const centre = turn([left + width / 2, top + height / 2], angle);
+  const centre = turned([left + width / 2, top + height / 2], angle);
   return { centre, angle, width: width + padding, height: height + padding };
 }
 
@@ -64,7 +64,7 @@ export function fitScale(frame: Size, box: Size): number {
 
 /** Where a point of the photo lies from the centre of a frame, along the frame's own sides. */
 export function offsetIn(frame: Frame, [x, y]: Point): Point {
-  return turn([x - frame.centre[0], y - frame.centre[1]], -frame.angle);
+  return turned([x - frame.centre[0], y - frame.centre[1]], -frame.angle);
 }
 
 const PRINT_MARGIN = 0.06;
@@ -93,7 +93,7 @@ export function labelFrame(lines: Place[], values: Place[], photo: Size, box: Si
     return Math.min(slack, Math.max(-slack, offset));
   };
   const [across, down] = offsetIn(whole, label.centre);
-  const [x, y] = turn([within(across, 'width'), within(down, 'height')], whole.angle);
+  const [x, y] = turned([within(across, 'width'), within(down, 'height')], whole.angle);
   const centre: Point = [whole.centre[0] + x, whole.centre[1] + y];
   return { centre, angle: whole.angle, width: box.width / scale, height: box.height / scale };
 }

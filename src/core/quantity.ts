@@ -1,4 +1,5 @@
 import type { Span } from './contract';
+import { matchesOf } from './matches';
 import { plainPrint } from './plainPrint';
 import { AMOUNT, OTHER_AMOUNT_AFTER, OTHER_AMOUNT_BEFORE, PIECES } from './sizePatterns';
 import { UNIT_BY_SPELLING } from './units';
@@ -114,8 +115,8 @@ export function findPrintedSizes(line: string): FoundSize[] {
     !OTHER_AMOUNT_BEFORE.some((pattern) => pattern.test(plain.slice(0, start))) &&
     !OTHER_AMOUNT_AFTER.some((pattern) => pattern.test(plain.slice(end)));
   return [
-    ...[...plain.matchAll(AMOUNT)].flatMap((match) => amountAt(match, line)),
-    ...[...plain.matchAll(PIECES)].flatMap(piecesAt),
+    ...matchesOf(AMOUNT, plain).flatMap((match) => amountAt(match, line)),
+    ...matchesOf(PIECES, plain).flatMap(piecesAt),
   ]
     .filter(isSize)
     .sort((a, b) => a.start - b.start);

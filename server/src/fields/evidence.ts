@@ -1,6 +1,7 @@
 import type { FieldEvidence, Place, Point } from '@/core/contract';
+import { turned } from '@/core/photoFrame';
 
-import { angleOf, turned } from '../transcript/geometry';
+import { angleOf } from '../transcript/geometry';
 import { placeOf, placeOn, rawSpanOf } from '../transcript/places';
 import type { Candidate } from './candidate';
 import type { Excerpt } from './label/excerpt';

@@ -1,4 +1,5 @@
 import type { MetadataEntry } from '@/core/contract';
+import { matchesOf } from '@/core/matches';
 
 /** How a mark is printed, and its usual name, in which `$1` stands for what was captured. */
 type Mark = [printed: RegExp, name: string];
@@ -74,7 +75,7 @@ const DENIAL_REACH = 40;
 export function marksIn(text: string): MetadataEntry[] {
   return MARKS.flatMap(({ kind, label, marks }) =>
     marks.flatMap(([printed, name]) =>
-      [...text.matchAll(printed)]
+      matchesOf(printed, text)
         .filter(({ index }) => !DENIAL.test(text.slice(Math.max(0, index - DENIAL_REACH), index)))
         .map(([, captured = '']) => ({ kind, label, value: name.replace('$1', captured) })),
     ),

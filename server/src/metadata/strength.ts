@@ -1,3 +1,5 @@
+import { matchesOf } from '@/core/matches';
+
 const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
 const START = String.raw`(?<![\w.,±-]|\d[ :]{1,2})`;
 const PERCENT = new RegExp(
@@ -23,7 +25,7 @@ const LOWEST_PURITY = 90;
 const LOWEST_STRENGTH = 5;
 
 function percentsIn(line: string) {
-  return [...line.matchAll(PERCENT)]
+  return matchesOf(PERCENT, line)
     .filter(({ index }) => !/[<≤] ?$/.test(line.slice(0, index)))
     .map(([printed, amount = '']) => ({ printed, amount: Number(amount.replace(',', '.')), line }))
     .filter(({ amount }) => amount <= 100);

@@ -1,7 +1,8 @@
 import type { Point } from '@/core/contract';
+import { turned } from '@/core/photoFrame';
 
 import type { TextLine } from '../recognition/types';
-import { angleOf, turned, type Box } from './geometry';
+import { angleOf, type Box } from './geometry';
 import { bestBy, mean, partition, sum } from './statistics';
 
 export interface FlatLine {

@@ -13,8 +13,3 @@ export const sharedWidth = (a: Pick<Box, 'left' | 'right'>, b: Pick<Box, 'left' 
   Math.min(a.right, b.right) - Math.max(a.left, b.left);
 
 export const angleOf = ([x0, y0]: Point, [x1, y1]: Point) => Math.atan2(y1 - y0, x1 - x0);
-
-export function turned([x, y]: Point, angle: number): Point {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return [x * cos - y * sin, x * sin + y * cos];
-}

@@ -1,7 +1,8 @@
 import type { Place, PlacedLine, Point, Span } from '@/core/contract';
+import { turned } from '@/core/photoFrame';
 
 import type { Corners, Glyph, PhotoText, TextLine } from '../recognition/types';
-import { angleOf, turned } from './geometry';
+import { angleOf } from './geometry';
 import { bestBy, sum } from './statistics';
 import type { Transcript, WholeLine } from './types';
 

@@ -1,4 +1,5 @@
 import type { LabelReading, Span } from '../contract';
+import { spansOf } from '../matches';
 import type { ReviewField, ScanValues } from '../scan';
 import { fieldValue, isCode, REVIEW_FIELDS } from './fields';
 import { spanOfText } from './rawTextPlaces';
@@ -6,13 +7,6 @@ import { evidenceFor, valuesRead } from './readField';
 
 // A caption is a word of its own even where no space was read after it: Lot:, Cat#, No., 批号.
 const WORD = /\p{L}{2,}\.(?=\d)|[\u3040-\u9fff]+(?=\w)|[^\s:#：]+[:#：]*|[:#：]+/gu;
-
-function spansOf(pattern: RegExp, text: string, offset: number): Span[] {
-  return [...text.matchAll(pattern)].map(({ index, 0: match }) => ({
-    start: offset + index,
-    end: offset + index + match.length,
-  }));
-}
 
 export function rowsOf(rawText: string): Span[] {
   return spansOf(/\S.*/g, rawText, 0);

@@ -1,12 +1,13 @@
 import type { Span } from '@/core/contract';
 import { findPrintedDates } from '@/core/expiry';
+import { spansOf } from '@/core/matches';
 import { findPrintedSizes } from '@/core/quantity';
 
 import { NOT_A_CODE, NUMBERS_IN_CONTEXT } from '../../knowledge/decoys';
 import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { listedWord } from '../wording/lexicon';
-import { blanked, covers, lengthOf, overlaps, spansOf } from '../wording/spans';
+import { blanked, covers, lengthOf, overlaps } from '../wording/spans';
 
 /** A run of print that has the form of a code. */
 export interface PrintedCode extends Excerpt {

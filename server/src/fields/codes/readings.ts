@@ -1,7 +1,8 @@
+import { spansOf } from '@/core/matches';
+
 import { SIMILAR_CHARACTERS, TWIN_CHARACTERS } from '../../knowledge/lookAlikes';
 import { textOf, type Excerpt } from '../label/excerpt';
 import { clearestSighting, isFaint } from '../label/legibility';
-import { spansOf } from '../wording/spans';
 
 /** A runner-up that the model gives this much belief is worth offering. */
 const LIKELY_RUNNER_UP = 0.04;

@@ -1,3 +1,5 @@
+import { spansOf } from '@/core/matches';
+
 import {
   CAPTIONS,
   COMMONEST_CAPTIONS,
@@ -6,7 +8,7 @@ import {
 } from '../../knowledge/captions';
 import { byHeading, phraseFinder } from '../wording/phraseFinder';
 import { bonesOf } from '../wording/skeleton';
-import { blanked, spansOf } from '../wording/spans';
+import { blanked } from '../wording/spans';
 import { nearestTo, trieOf } from '../wording/trie';
 import { textOf, type Excerpt, type LabelLine } from './excerpt';
 

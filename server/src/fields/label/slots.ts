@@ -1,7 +1,9 @@
+import { spansOf } from '@/core/matches';
+
 import { sharedWidth, type Box } from '../../transcript/geometry';
 import { bestBy } from '../../transcript/statistics';
 import { ramp } from '../ramp';
-import { blanked, spansOf } from '../wording/spans';
+import { blanked } from '../wording/spans';
 import { takesWords, type Caption } from './captions';
 import { boxPairs, onLine, textOf, wholeOf, type Excerpt, type LabelLine } from './excerpt';
 

@@ -1,3 +1,5 @@
+import { spansOf } from '@/core/matches';
+
 import {
   EAST_ASIAN_FORMS,
   LEADING_WORDS,
@@ -8,7 +10,7 @@ import {
 import { onLine, textOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { byHeading, phraseFinder } from '../wording/phraseFinder';
-import { blanked, covers, spansOf } from '../wording/spans';
+import { blanked, covers } from '../wording/spans';
 
 interface Company extends Excerpt {
   hasLegalForm: boolean;

@@ -1,7 +1,9 @@
+import { spansOf } from '@/core/matches';
+
 import { onLine, wholeOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { ramp } from '../ramp';
-import { lengthOf, spansOf } from '../wording/spans';
+import { lengthOf } from '../wording/spans';
 import { findCompanyWords } from './companies';
 
 interface Logo {

@@ -1,10 +1,11 @@
 import type { DoubtReason } from '@/core/contract';
+import { spansOf } from '@/core/matches';
 
 import { textOf } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { isFaint, mayBeCutOff } from '../label/legibility';
 import { lookUpWord } from '../wording/lexicon';
-import { covers, spansOf } from '../wording/spans';
+import { covers } from '../wording/spans';
 import { knownShare } from './nameWords';
 import type { Piece } from './pieces';
 import { isForeign, isUnfinished, joined } from './wrapping';

@@ -1,3 +1,4 @@
+import { spansOf } from '@/core/matches';
 import { findPrintedSizes } from '@/core/quantity';
 
 import { partition } from '../../transcript/statistics';
@@ -6,7 +7,7 @@ import { onLine, textOf, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
 import { clarityOf, isFaint } from '../label/legibility';
 import { findCompanyWords } from '../maker/companies';
-import { blanked, spansOf } from '../wording/spans';
+import { blanked } from '../wording/spans';
 import { nameWordsOf, type NameWord } from './nameWords';
 
 /** A run of words that no caption, code, size, grade or maker accounts for. */

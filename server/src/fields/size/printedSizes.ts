@@ -1,8 +1,10 @@
+import { matchesOf } from '@/core/matches';
+import { spansOf } from '@/core/matches';
 import { findPrintedSizes, readPrintedSize, type PrintedSize } from '@/core/quantity';
 
 import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
 import type { Label } from '../label/label';
-import { blanked, spansOf } from '../wording/spans';
+import { blanked } from '../wording/spans';
 
 export interface SizeOnLabel extends PrintedSize, Excerpt {
   /** Set when the unit's letters were misread or lost: what else it may be. */
@@ -70,7 +72,7 @@ function sizesIn(line: LabelLine, label: Label): SizeOnLabel[] {
   if (sizes.length > 0) return sizes;
 
   const sizesLike = (pattern: RegExp, unit: string) =>
-    [...text.matchAll(pattern)].flatMap(({ 0: print, 1: amount, index }) => {
+    matchesOf(pattern, text).flatMap(({ 0: print, 1: amount, index }) => {
       const size = readPrintedSize(`${amount} ${unit}`);
       return size ? { ...size, line, start: index, end: index + print.length } : [];
     });

@@ -7,13 +7,6 @@ export const overlaps = (a: Span, b: Span) => a.start < b.end && b.start < a.end
 export const covers = (outer: Span, inner: Span) =>
   outer.start <= inner.start && inner.end <= outer.end;
 
-export function spansOf(pattern: RegExp, text: string): Span[] {
-  return [...text.matchAll(pattern)].map(({ 0: found, index }) => ({
-    start: index,
-    end: index + found.length,
-  }));
-}
-
 /** The text with these spans overwritten by tabs. Every other character keeps its index. */
 export function blanked(text: string, spans: Span[]): string {
   return spans.reduce(

@@ -1,9 +1,5 @@
 import type { Point } from '@/core/contract';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/core/photoFrame';
 
 /** Whole pixels of a photo. */
 export interface Area extends Size {

@@ -1,4 +1,4 @@
-import type { Size } from './area';
+import type { Size } from '@/core/photoFrame';
 
 /** For each pixel, the chance that it lies in the core of a line of print. */
 export interface TextMap extends Size {

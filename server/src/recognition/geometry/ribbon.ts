@@ -1,6 +1,7 @@
 import type { Point } from '@/core/contract';
+import { turned } from '@/core/photoFrame';
 
-import { angleOf, turned } from '../../transcript/geometry';
+import { angleOf } from '../../transcript/geometry';
 import type { Corners } from '../types';
 
 /** Where a line of print lies: a band around a parabola, since labels wrap around bottles. */
@@ -11,18 +12,19 @@ export interface Ribbon {
   height: number;
 }
 
+const slope = ({ start, end }: Ribbon, axis: 0 | 1) => (end[axis] - start[axis]) / 2;
+const bend = ({ start, middle, end }: Ribbon, axis: 0 | 1) =>
+  (end[axis] + start[axis]) / 2 - middle[axis];
+
 /** The point at fraction `along` of the ribbon, `down` pixels below its centre line. */
 export function pointOn(ribbon: Ribbon, along: number, down = 0): Point {
-  const { start, middle, end } = ribbon;
   const t = 2 * along - 1;
-  const slope = (axis: 0 | 1) => (end[axis] - start[axis]) / 2;
-  const bend = (axis: 0 | 1) => (end[axis] + start[axis]) / 2 - middle[axis];
-  const dx = slope(0) + 2 * t * bend(0);
-  const dy = slope(1) + 2 * t * bend(1);
+  const dx = slope(ribbon, 0) + 2 * t * bend(ribbon, 0);
+  const dy = slope(ribbon, 1) + 2 * t * bend(ribbon, 1);
   const step = down / Math.sqrt(dx * dx + dy * dy);
   return [
-    middle[0] + t * slope(0) + t * t * bend(0) - dy * step,
-    middle[1] + t * slope(1) + t * t * bend(1) + dx * step,
+    ribbon.middle[0] + t * slope(ribbon, 0) + t * t * bend(ribbon, 0) - dy * step,
+    ribbon.middle[1] + t * slope(ribbon, 1) + t * t * bend(ribbon, 1) + dx * step,
   ];
 }
 

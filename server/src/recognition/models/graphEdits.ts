@@ -2,6 +2,8 @@ import { create } from '@bufbuild/protobuf';
 import {
   AttributeProto_AttributeType as AttributeType,
   NodeProtoSchema,
+  TensorProto_DataType as DataType,
+  TensorProtoSchema,
   ValueInfoProtoSchema,
   type GraphProto,
   type NodeProto,
@@ -80,4 +82,36 @@ export function keepBest(graph: GraphProto, count: number): void {
   });
   graph.node.push(best);
   graph.output = best.output.map((name) => create(ValueInfoProtoSchema, { name }));
+}
+
+/** How one plane of a model's input is made from a channel's bytes. */
+interface Plane {
+  channel: number;
+  mean: number;
+  deviation: number;
+}
+
+/** Makes the model take RGB bytes, a quarter the size of the planes that it then makes itself. */
+export function takePixels(graph: GraphProto, planes: Plane[]): void {
+  const weights = planes.flatMap(({ channel, deviation }) =>
+    planes.map((_, from) => Number(from === channel) / 255 / deviation),
+  );
+  const biases = planes.map(({ mean, deviation }) => -mean / deviation);
+  const constant = (name: string, dims: bigint[], floatData: number[]) =>
+    create(TensorProtoSchema, { name, dims, dataType: DataType.FLOAT, floatData });
+  graph.initializer.push(
+    constant('weights', [3n, 3n, 1n, 1n], weights),
+    constant('biases', [3n], biases),
+  );
+
+  const channelsFirst = { name: 'perm', type: AttributeType.INTS, ints: [0n, 3n, 1n, 2n] };
+  const toFloat = { name: 'to', type: AttributeType.INT, i: BigInt(DataType.FLOAT) };
+  const steps = [
+    { opType: 'Cast', input: ['pixels'], output: ['levels'], attribute: [toFloat] },
+    { opType: 'Transpose', input: ['levels'], output: ['channels'], attribute: [channelsFirst] },
+    { opType: 'Conv', input: ['channels', 'weights', 'biases'], output: [graph.input[0]!.name] },
+  ];
+  graph.node.unshift(...steps.map((step) => create(NodeProtoSchema, step)));
+  const bytes = { case: 'tensorType', value: { elemType: DataType.UINT8 } } as const;
+  graph.input = [create(ValueInfoProtoSchema, { name: 'pixels', type: { value: bytes } })];
 }

@@ -2,26 +2,19 @@ import { fromBinary, toBinary } from '@bufbuild/protobuf';
 import { readFile } from 'node:fs/promises';
 import { ModelProtoSchema, type GraphProto } from 'onnx-buf';
 
-import type { Size } from '../geometry/area';
 import { startPool } from '../workers/pool';
 
-/** An image as blue, green and red planes. */
-export interface ModelInput extends Size {
-  planes: Float32Array;
+export interface ModelInput {
+  data: Float32Array | Uint8Array;
+  dims: number[];
 }
 
 interface ModelOptions {
   edit: (graph: GraphProto) => void;
   workers: number;
   coresEach: number;
-  warmUp: Size;
+  warmUp: ModelInput;
 }
-
-export const blankInput = ({ width, height }: Size): ModelInput => ({
-  width,
-  height,
-  planes: new Float32Array(3 * width * height),
-});
 
 /** Resolves once workers have loaded the model, edited in memory, and run it once. */
 export async function startModel<Outputs>(path: string, options: ModelOptions) {
@@ -39,6 +32,6 @@ export async function startModel<Outputs>(path: string, options: ModelOptions) {
     model: shared,
     cores: coresEach,
   });
-  await Promise.all(Array.from({ length: workers }, () => pool.run(() => blankInput(warmUp))));
+  await Promise.all(Array.from({ length: workers }, () => pool.run(() => warmUp)));
   return pool;
 }

@@ -22,7 +22,7 @@ export async function startRibbonReader(cores: number) {
     },
     workers: cores,
     coresEach: 1,
-    warmUp: { width: 640, height: STRIP_ROWS },
+    warmUp: { data: new Float32Array(3 * STRIP_ROWS * 640), dims: [1, 3, STRIP_ROWS, 640] },
   });
   return {
     async read(photo: Raster, ribbon: Ribbon, take: Take, signal: AbortSignal): Promise<Glyph[]> {

@@ -1,9 +1,10 @@
 import sharp, { type Sharp } from 'sharp';
 
+import type { Size } from '@/core/photoFrame';
 import { PHOTO_LONG_EDGE } from '@/core/photoRules';
 
 import { Refusal } from '../../port';
-import type { Area, Size } from '../geometry/area';
+import type { Area } from '../geometry/area';
 
 /** RGB pixels, row by row. */
 export interface Raster extends Size {

@@ -18,7 +18,7 @@ const FRAME_COLUMNS = 8;
 const MIN_FRAMES = 4;
 const MAX_FRAMES = 250;
 
-/** The ribbon laid flat, with levels from −1 to 1. */
+/** The ribbon laid flat, as blue, green and red planes with levels from −1 to 1. */
 export function sampleStrip(photo: Raster, ribbon: Ribbon, take: Take): ModelInput {
   const { width, height, pixels } = photo;
   const rowHeight = (ribbon.height * take.padding) / STRIP_ROWS;
@@ -49,7 +49,7 @@ export function sampleStrip(photo: Raster, ribbon: Ribbon, take: Take): ModelInp
       }
     }
   }
-  return { width: columns, height: STRIP_ROWS, planes };
+  return { data: planes, dims: [1, 3, STRIP_ROWS, columns] };
 }
 
 const mix = (from: number, to: number, share: number) => from + (to - from) * share;

@@ -1,6 +1,6 @@
 import type { Point } from '@/core/contract';
+import { turned } from '@/core/photoFrame';
 
-import { turned } from '../../transcript/geometry';
 import type { Barcode, Corners, TextLine } from '../types';
 import { open, toRaster, type Raster } from './raster';
 

@@ -4,6 +4,7 @@ import { surenessOf, weightOf, type Read, type Reading } from './glyphs';
 import { firstTake } from './retakes';
 
 const VOTERS = 5;
+const HEAD_START = 5;
 /** In ribbon heights: long enough to make nonsense upside down, short enough to be cheap. */
 const IDEAL_VOTER_LENGTH = 7;
 /** Upside-down print is never read this surely, apart from a few digits. */
@@ -22,6 +23,8 @@ const isFinePrint = (ribbon: Ribbon) =>
 
 const agreement = (ribbon: Ribbon, direction: number) => Math.cos(directionOf(ribbon) - direction);
 
+const isLevel = (ribbon: Ribbon) => Math.abs(agreement(ribbon, 0)) > Math.SQRT1_2;
+
 function meritAsVoter(ribbon: Ribbon): number {
   const fit = slendernessOf(ribbon) / IDEAL_VOTER_LENGTH;
   return Math.sqrt(ribbon.height) * Math.min(fit * fit, 1 / Math.sqrt(fit));
@@ -39,16 +42,16 @@ function commonDirection(votes: Reading[]): number {
 
 /** Reads ribbons the right way up, none twice the same way. */
 export function createOrienter(read: Read) {
-  const done = { forward: new Map<Ribbon, Reading>(), back: new Map<Ribbon, Reading>() };
+  type Readings = Map<Ribbon, Promise<Reading>>;
+  const begun: Record<'forward' | 'back', Readings> = { forward: new Map(), back: new Map() };
 
-  async function readToward(found: Ribbon, direction: number): Promise<Reading> {
+  function readToward(found: Ribbon, direction: number): Promise<Reading> {
     const way = agreement(found, direction) >= 0 ? 'forward' : 'back';
     const ribbon = way === 'forward' ? found : turnedOver(found);
-    const reading = done[way].get(found) ?? {
-      ribbon,
-      glyphs: await read(ribbon, firstTake(ribbon)),
-    };
-    done[way].set(found, reading);
+    const reading =
+      begun[way].get(found) ??
+      read(ribbon, firstTake(ribbon)).then((glyphs) => ({ ribbon, glyphs }));
+    begun[way].set(found, reading);
     return reading;
   }
 
@@ -63,9 +66,11 @@ export function createOrienter(read: Read) {
     /** The direction in which the label reads, by a vote of its clearest lines. */
     async findDirection(ribbons: Ribbon[]): Promise<number> {
       const voters = ribbons.toSorted((a, b) => meritAsVoter(b) - meritAsVoter(a)).slice(0, VOTERS);
-      return commonDirection(
-        await Promise.all(voters.map((voter) => readEitherWay(voter, 0, SURE_VOTE))),
-      );
+      const votes = voters.map((voter) => readEitherWay(voter, 0, SURE_VOTE));
+      // Most photos are upright, so cores that the vote leaves idle start on the longest lines.
+      const longest = ribbons.filter(isLevel).sort((a, b) => slendernessOf(b) - slendernessOf(a));
+      for (const ribbon of longest.slice(0, HEAD_START)) readToward(ribbon, 0).catch(() => {});
+      return commonDirection(await Promise.all(votes));
     },
 
     readUpright(ribbon: Ribbon, direction: number): Promise<Reading> {

@@ -12,7 +12,7 @@ const session = await InferenceSession.create(new Uint8Array(workerData.model), 
 });
 
 /** @param {import('../models/model').ModelInput} input */
-export default async function runModel({ width, height, planes }) {
-  const outputs = await session.run({ x: new Tensor(planes, [1, 3, height, width]) });
+export default async function runModel({ data, dims }) {
+  const outputs = await session.run({ [session.inputNames[0]]: new Tensor(data, dims) });
   return session.outputNames.map((name) => outputs[name]?.data);
 }

@@ -6,14 +6,38 @@ import sharp from 'sharp';
 import { foldArithmetic } from '../graphEdits';
 import { startModel } from '../model';
 
-async function outputOf(path, edit, size) {
-  const label = sharp('dev/samples/bromosuccinimide-flat.jpg').resize(size);
-  const grey = await label.greyscale().raw().toBuffer();
-  const planes = Float32Array.from([...grey, ...grey, ...grey], (byte) => byte / 127.5 - 1);
-  const model = await startModel(path, { edit, workers: 1, coresEach: 1, warmUp: size });
-  const [output] = await model.run(() => ({ ...size, planes })).finally(model.close);
+const labelAt = (size) => sharp('dev/samples/bromosuccinimide-flat.jpg').resize(size);
+
+async function run(path, edit, input) {
+  const model = await startModel(path, { edit, workers: 1, coresEach: 1, warmUp: input });
+  const [output] = await model.run(() => input).finally(model.close);
   return output;
 }
+
+async function outputOf(path, edit, size) {
+  const planes = [2, 1, 0].map((channel) => labelAt(size).extractChannel(channel).raw().toBuffer());
+  const data = Float32Array.from(
+    Buffer.concat(await Promise.all(planes)),
+    (byte) => byte / 127.5 - 1,
+  );
+  return run(path, edit, { data, dims: [1, 3, size.height, size.width] });
+}
+
+function assertSameAnswers(stock, edited) {
+  assert.ok(stock.some((chance) => chance > 0.1 && chance < 0.9));
+  assert.ok(stock.every((chance, index) => Math.abs(chance - edited[index]) < 0.001));
+}
+
+test('a model that takes pixels answers as it did to the planes made from them', async () => {
+  const size = { width: 480, height: 320 };
+  const planes = [2, 1, 0].map((channel) => ({ channel, mean: 0.5, deviation: 0.5 }));
+  const pixels = { data: await labelAt(size).raw().toBuffer(), dims: [1, 320, 480, 3] };
+
+  assertSameAnswers(
+    await outputOf(paths.detectionPath, () => {}, size),
+    await run(paths.detectionPath, (graph) => takePixels(graph, planes), pixels),
+  );
+});
 
 for (const [name, path, size] of [
   ['detection', paths.detectionPath, { width: 480, height: 480 }],
@@ -30,7 +54,6 @@ for (const [name, path, size] of [
       },
       size,
     );
-    assert.ok(stock.some((chance) => chance > 0.1 && chance < 0.9));
-    assert.ok(stock.every((chance, index) => Math.abs(chance - folded[index]) < 0.001));
+    assertSameAnswers(stock, folded);
   });
 }
