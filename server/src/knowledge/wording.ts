@@ -38,7 +38,7 @@ export const WORDING = {
     Appearance, Description, Solubility, Density, Melting point, Boiling point, Flash point, Hygroscopic
     Sensitive, When packed, Certified company, QC passed, Trademark, Registered, Visit, Information
     See, Read, Please, Customer, E-mail, Website, Street, Road, Avenue, Drive, Strasse, Estate, Floor
-    Rue, Cedex, Calle, Avenida, Rua, Industrial area, Industriezone, QC pass, Manual, Brand
+    Rue, Cedex, Calle, Avenida, Rua, Industrial area, Industriezone, QC pass, Pass, Passed, Approved, Manual, Brand
     Filtered, Date, Operator, Opérateur, Signature, Initials, Method, 危险, 警告, 注意, 地址, 储存, 保存`),
 } satisfies Record<string, string[]>;
 

@@ -52,5 +52,6 @@ test('doubts a multipack and a separator of either kind', () => {
 test('guesses a misread unit, and says so', () => {
   assert.deepEqual(sizeIn('2,51'), [2.5, 'L', 'lookAlike']);
   assert.deepEqual(sizeIn('100 l'), [100, 'µL', 'lookAlike', '100 mL', '100 L']);
+  assert.deepEqual(sizeIn('250 m9'), [250, 'mg', 'lookAlike']);
   assert.deepEqual(sizeIn('50 µ'), [50, 'µL', 'lookAlike', '50 µg']);
 });

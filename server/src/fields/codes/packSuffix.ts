@@ -4,7 +4,7 @@ const PACK_SUFFIX = new RegExp(`(?<=\\w{3}-)(?:\\d+X)?\\d[\\d.]*${UNIT}(?=(?:-[A
 const MISREAD_AMOUNT = new RegExp(`(?<=\\w{3}-)[\\dISZl][\\dOoS.]*(?=${UNIT}$)`);
 const MISREAD_ML = /(?<=\w{3}-\d+M)[EI1]$/;
 const MISREAD_G = /(?<=\w{4}-(?:100|250|500|\dK))[6C]$/;
-const LOST_HYPHEN = /(?<=^[A-Z]{0,3}\d{3,6}[A-Z]?) ?(?=(?:100|250|500)(?:G|MG|ML)$|1KG$)/;
+const LOST_HYPHEN = /(?<=^[A-Z]{0,3}\d{3,6}[A-Z]?)[ .]?(?=(?:100|250|500)(?:G|MG|ML)$|1KG$)/;
 const DIGITS: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', Z: '2' };
 
 export const packSuffixOf = (code: string) => PACK_SUFFIX.exec(code)?.[0];

@@ -24,7 +24,8 @@ const MISREAD_UNITS: [RegExp, string, ...string[]][] = [
   [before('(?:mi[lL]?|mt|rn[lL]|nl)'), 'mL'],
   [before('k[9qa]'), 'kg'],
   [before('[pPyH][lLI1]'), 'µL'],
-  [before('[pPyH]g'), 'µg'],
+  [before('(?:[pPyH]g|[µu][9q])'), 'µg'],
+  [before('m[9q]'), 'mg'],
   [before('µ'), 'µL', 'µg'],
 ];
 /** Counts of things that have no unit of their own. */
