@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 
-import { foldArithmetic } from '../graphEdits';
+import { foldArithmetic, takePixels } from '../graphEdits';
 import { startModel } from '../model';
 
 const labelAt = (size) => sharp('dev/samples/bromosuccinimide-flat.jpg').resize(size);
