@@ -1,5 +1,4 @@
-import { matchesOf } from '@/core/matches';
-import { spansOf } from '@/core/matches';
+import { matchesOf, spansOf } from '@/core/matches';
 import { findPrintedSizes, readPrintedSize, type PrintedSize } from '@/core/quantity';
 
 import { onLine, type Excerpt, type LabelLine } from '../label/excerpt';
