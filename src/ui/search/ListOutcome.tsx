@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { storageFaultOf } from '@/core/storageFault';
 import type { ScanList } from '@/hooks/scanList';
 import { setSearch } from '@/hooks/search';
-import { commonText, storageFaultText } from '@/i18n/common';
 import { searchText } from '@/i18n/search';
-import { PageMessage, PageSpinner } from '@/ui/components/PageMessage';
+import { LoadFailure, PageMessage, PageSpinner } from '@/ui/components/PageMessage';
 
 interface Props {
   list: ScanList;
@@ -17,15 +15,7 @@ interface Props {
 /** Shows its children once the list has scans, and otherwise says why it has none. */
 export function ListOutcome({ list, empty, children }: Props) {
   if (list.error) {
-    return (
-      <PageMessage
-        icon="alert-circle-outline"
-        tone="danger"
-        title={searchText.notLoaded}
-        body={storageFaultText[storageFaultOf(list.error)]}
-        action={{ label: commonText.retry, onPress: list.retry }}
-      />
-    );
+    return <LoadFailure title={searchText.notLoaded} error={list.error} onRetry={list.retry} />;
   }
   if (!list.scans) return <PageSpinner />;
   if (list.scans.length > 0) return children;
